@@ -1,0 +1,9 @@
+export const ROLES = ['owner', 'member', 'viewer'];
+export const STAGES = ['idea', 'validation', 'build', 'launch', 'growth'];
+export const MILESTONE_STATUSES = ['planned', 'active', 'done'];
+export const TASK_STATUSES = ['inbox', 'todo', 'doing', 'done'];
+export const TASK_KINDS = ['task', 'note'];
+export const TASK_SOURCES = ['phone', 'watch'];
+export const PRIORITIES = ['high', 'normal', 'low'];
+export const INTERACTION_KINDS = ['meeting', 'call', 'message', 'event'];
+export const FOLLOW_UP_STATUSES = ['open', 'done', 'skipped'];

@@ -1,0 +1,42 @@
+// A day is a `YYYY-MM-DD` string, so days compare as text and never pass through a time zone.
+// A calendar, `{ today, dayOf(instant) }`, tells a rule which zone's days to count in.
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
+
+export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
+/** Local midnight of a day, for pickers and formatters. */
+export const dateOfDay = (day) => parseISO(day);
+
+export const localDayOf = (instant) => lightFormat(new Date(instant), 'yyyy-MM-dd');
+
+export const localCalendar = (today) => ({ today, dayOf: localDayOf });
+
+export const isRealDay = (day) => !Number.isNaN(dateOfDay(day).getTime());
+
+export const addDays = (day, count) => localDayOf(addDaysToDate(dateOfDay(day), count));
+
+export const daysBetween = (from, to) => differenceInCalendarDays(dateOfDay(to), dateOfDay(from));
+
+export const weekdayOf = (day) => WEEKDAYS[dateOfDay(day).getDay()];
+
+/** The first such weekday strictly after `day`. */
+export function nextWeekday(day, weekday) {
+  const ahead = (WEEKDAYS.indexOf(weekday) - dateOfDay(day).getDay() + 7) % 7;
+  return addDays(day, ahead || 7);
+}
+
+/** That day of the month `monthsAhead` of `day`, or the month's last day if it is shorter. */
+export function dayInMonth(day, dayOfMonth, monthsAhead = 0) {
+  const month = addMonths(dateOfDay(day), monthsAhead);
+  return localDayOf(setDate(month, Math.min(dayOfMonth, getDaysInMonth(month))));
+}
+
+/** The `count` days that end with `lastDay`, oldest first. */
+export const daysEnding = (lastDay, count) =>
+  Array.from({ length: count }, (_, index) => addDays(lastDay, index - count + 1));

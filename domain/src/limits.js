@@ -1,0 +1,18 @@
+export const LIMITS = {
+  projectName: 80,
+  title: 200,
+  name: 120,
+  notes: 20_000,
+  tags: 30,
+  tag: 40,
+  passwordMin: 8,
+  passwordMax: 256,
+  minutesInDay: 1440,
+  estimateMin: 10_080,
+  checklistItems: 100,
+  milestones: 200,
+  tasks: 100_000,
+  reorderedIds: 1000,
+  writesPerBatch: 500,
+  bodyBytes: 1_000_000,
+};

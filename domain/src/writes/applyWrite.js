@@ -1,0 +1,172 @@
+// The one place where a write changes records. The phone runs it to show a queued write at once,
+// and the server runs it again to store the result.
+import { requirePermission } from '../permissions.js';
+import { isLive, RECORD_TYPES } from '../recordTypes.js';
+import { notFound, Refusal } from '../refusal.js';
+import { describeEdit, describeTarget, markActive } from './activity.js';
+import {
+  deleteRecord,
+  requireParent,
+  restoreRecord,
+  undeleted,
+  wasDeleted,
+  withCheckedLinks,
+} from './links.js';
+import { mergeEdit, newRecord, stillUndoable, withCompletion } from './merge.js';
+import {
+  afterFollowUpChange,
+  afterInteractionChange,
+  impliedFollowUpFields,
+} from './peopleRules.js';
+import { count, get, takenElsewhere, where } from './reads.js';
+import { namedRecords, nextOrder, reorder } from './reorder.js';
+import { afterTaskChange, impliedTaskFields, settledTask } from './taskRules.js';
+import { afterMembershipChange, afterProjectChange } from './teamRules.js';
+
+const TYPE_RULES = {
+  task: { implied: impliedTaskFields, settled: settledTask, after: afterTaskChange },
+  followUp: { implied: impliedFollowUpFields, after: afterFollowUpChange },
+  interaction: { after: afterInteractionChange },
+  project: { after: afterProjectChange },
+  membership: { after: afterMembershipChange },
+};
+
+function* authorize({ type, op, id }, { scopeId, actorId }) {
+  const { scope, permission } = RECORD_TYPES[type];
+  if (scope === 'account') return;
+  const membership = yield get('membership', actorId);
+  if (type === 'project' && op === 'create' && id === scopeId && !(yield get('project', id)))
+    return;
+  if (!isLive(membership)) throw notFound('project');
+  const isLeaving = type === 'membership' && op === 'delete' && id === actorId;
+  if (!isLeaving) requirePermission(membership.role, permission);
+}
+
+function requireOwn(type, record, actorId) {
+  const { personal, author, noun } = RECORD_TYPES[type];
+  if (personal && record[author] !== actorId) {
+    throw new Refusal('forbidden', `You can only change your own ${noun}s.`);
+  }
+}
+
+function* requireTarget({ type, id }, { actorId }) {
+  const record = yield get(type, id);
+  if (!record) throw notFound(RECORD_TYPES[type].noun);
+  requireOwn(type, record, actorId);
+  return record;
+}
+
+function* requireRoom(type, record) {
+  const { limit, parent, noun } = RECORD_TYPES[type];
+  if (!limit) return;
+  const used = parent
+    ? (yield where(type, parent.field, record[parent.field])).length
+    : yield count(type);
+  if (used < limit) return;
+  const most = `${limit.toLocaleString('en-US')} ${noun}s`;
+  throw new Refusal('limit', `A ${parent?.type ?? 'project'} can have at most ${most}.`);
+}
+
+function* preparedFields(type, fields, current, { at, dayOf }) {
+  const linked = yield* withCheckedLinks(type, fields);
+  const implied = TYPE_RULES[type]?.implied?.(linked, current);
+  return withCompletion({ ...linked, ...implied }, dayOf(at));
+}
+
+function edit(type, before, fields, at) {
+  const { record, lost } = mergeEdit(before, fields, at);
+  const after = TYPE_RULES[type]?.settled?.(record) ?? record;
+  return { before, after, ...describeEdit(type, before, after, fields, lost) };
+}
+
+const OPS = {
+  *create(write, context) {
+    const { type } = write;
+    const { actorId, scopeId, at } = context;
+    const { idOf, author, ordering, noun } = RECORD_TYPES[type];
+    const id = idOf?.(write.fields, actorId) ?? write.id;
+    const existing = yield get(type, id);
+    if (!idOf) {
+      if (existing?.deletedAt) throw wasDeleted(type);
+      const isOtherProject = type === 'project' && id !== scopeId;
+      if (existing || isOtherProject || (yield takenElsewhere(type, id))) {
+        throw new Refusal('exists', `A ${noun} with this id already exists.`);
+      }
+    }
+    const fields = yield* preparedFields(type, write.fields, undefined, context);
+    if (author) fields[author] = actorId;
+    if (ordering) fields.order ??= yield* nextOrder(type, fields);
+
+    // A record with a derived id is set rather than made: every create counts as an edit of it.
+    if (idOf) {
+      const revived = existing?.deletedAt <= at ? undeleted(existing) : existing;
+      return edit(type, revived ?? newRecord(id, {}, at), fields, at);
+    }
+    yield* requireRoom(type, fields);
+    return { after: newRecord(id, fields, at), verb: 'created' };
+  },
+
+  *update(write, context) {
+    const record = yield* requireTarget(write, context);
+    if (record.deletedAt) throw wasDeleted(write.type);
+    const wanted = write.ifStill
+      ? stillUndoable(record, write.fields, write.ifStill)
+      : write.fields;
+    const fields = yield* preparedFields(write.type, wanted, record, context);
+    return edit(write.type, record, fields, context.at);
+  },
+
+  *delete(write, context) {
+    const before = yield* requireTarget(write, context);
+    const after = before.deletedAt ? before : yield* deleteRecord(write.type, before, context);
+    return { before, after, verb: 'deleted' };
+  },
+
+  *restore(write, context) {
+    const before = yield* requireTarget(write, context);
+    if (!before.deletedAt) return { before, after: before, verb: 'restored' };
+    yield* requireRoom(write.type, before);
+    return { before, after: yield* restoreRecord(write.type, before, context), verb: 'restored' };
+  },
+};
+
+function* changeRecord(write, context) {
+  const { type, op } = write;
+  const { before, after, verb, detail } = yield* OPS[op](write, context);
+  const link = RECORD_TYPES[type].parent;
+  // Deleting what already went with its parent is no error; every other write needs the parent.
+  const parent =
+    op === 'delete' && link
+      ? yield get(link.type, after[link.field])
+      : yield* requireParent(type, after);
+  if (after !== before) {
+    context.save(type, after);
+    yield* TYPE_RULES[type]?.after?.(before, after, context) ?? [];
+  }
+  return { record: after, event: { verb, detail, ...describeTarget(type, after, parent) } };
+}
+
+function* reorderRecords({ type, ids }, context) {
+  const named = yield* namedRecords(type, ids);
+  for (const record of named) requireOwn(type, record, context.actorId);
+  yield* reorder(type, named, context);
+  return { event: { verb: 'reordered', targetType: type, targetId: ids[0] } };
+}
+
+/**
+ * Runs a write that `parseWrite` has checked (see reads.js for how). It changes nothing itself: it
+ * answers the target `record`, all `changes` and one activity `event`, or throws a Refusal.
+ *
+ * `profile` is the actor's, `at` the edit time, and `dayOf` the zone for a default completion date.
+ */
+export function* applyWrite(write, { scopeId, profile, at, dayOf }) {
+  const changes = [];
+  const save = (type, record) => changes.push({ type, record });
+  const context = { scopeId, profile, actorId: profile.id, at, dayOf, save };
+
+  yield* authorize(write, context);
+  const apply = write.op === 'reorder' ? reorderRecords : changeRecord;
+  const { record, event } = yield* apply(write, context);
+  if (RECORD_TYPES[write.type].scope === 'project') yield* markActive(context);
+  return { record, changes, event: { ...event, actorId: profile.id, at } };
+}

@@ -1,0 +1,35 @@
+import { byOrder } from '../ordering.js';
+import { isLive, RECORD_TYPES } from '../recordTypes.js';
+import { Refusal } from '../refusal.js';
+import { mergeEdit } from './merge.js';
+import { get, lastOrder, where } from './reads.js';
+
+/** The place after a record's last sibling. */
+export function* nextOrder(type, record) {
+  const { within } = RECORD_TYPES[type].ordering;
+  return ((yield lastOrder(type, within, record[within])) ?? -1) + 1;
+}
+
+/** The live records that a reorder names. One that was deleted meanwhile is passed over. */
+export function* namedRecords(type, ids) {
+  const { noun, ordering } = RECORD_TYPES[type];
+  const named = [];
+  for (const id of new Set(ids)) {
+    const record = yield get(type, id);
+    const isSibling = record && (named[0] ?? record)[ordering.within] === record[ordering.within];
+    if (!isSibling) throw Refusal.invalid({ ids: `One of those isn’t a ${noun} in this list.` });
+    named.push(record);
+  }
+  return named.filter(isLive);
+}
+
+/** Puts `named` first and the rest behind, in their order. An older reorder loses as a whole. */
+export function* reorder(type, named, { at, save }) {
+  if (named.length === 0) return;
+  const { within, sparse } = RECORD_TYPES[type].ordering;
+  const ids = new Set(named.map(({ id }) => id));
+  const siblings = sparse ? [] : yield where(type, within, named[0][within]);
+  const all = [...named, ...siblings.filter(({ id }) => !ids.has(id)).sort(byOrder)];
+  if (all.some((record) => record.fieldTimes?.order > at)) return;
+  all.forEach((record, order) => save(type, mergeEdit(record, { order }, at).record));
+}

@@ -1,0 +1,60 @@
+import { derivedId, successorId } from '../ids.js';
+import { isLive } from '../recordTypes.js';
+import { nextDeadline } from '../repeat.js';
+import { isUntouched, newRecord } from './merge.js';
+import { get, where } from './reads.js';
+
+/** The fields that an edit sets without naming them. `current` is absent at creation. */
+export function impliedTaskFields(fields, current) {
+  const implied = {};
+  if ('dueDate' in fields && !('snoozedUntil' in fields)) implied.snoozedUntil = null;
+
+  if (fields.kind === 'note') implied.status = 'inbox';
+  else if (current?.kind === 'note' && (fields.status ?? 'inbox') !== 'inbox')
+    implied.kind = 'task';
+
+  // Only a new repeat or a first deadline anchors the series; moving a deadline leaves it alone.
+  const { repeat, dueDate, occurrenceOn } = { ...current, ...fields };
+  const repeatChanges = current && repeat !== current.repeat && !('occurrenceOn' in fields);
+  if (repeatChanges || (repeat && dueDate && !occurrenceOn)) {
+    implied.occurrenceOn = repeat ? dueDate : null;
+  }
+  return implied;
+}
+
+/** A note stays in the Inbox, so one that a merge took out of it has become a task. */
+export const settledTask = (task) =>
+  task.kind === 'note' && task.status !== 'inbox' ? { ...task, kind: 'task' } : task;
+
+function* addSuccessor(task, { at, save }) {
+  const id = successorId(task.id);
+  const existing = yield get('task', id);
+  // One that a person deleted stays deleted. One that Undo withdrew comes back.
+  if (isLive(existing) || existing?.deletion) return;
+
+  const { id: _id, fieldTimes: _times, ...inherited } = task;
+  const dueDate = nextDeadline(task);
+  const fresh = { status: 'todo', completedOn: null, snoozedUntil: null };
+  save('task', newRecord(id, { ...inherited, ...fresh, dueDate, occurrenceOn: dueDate }, at));
+  for (const { id: itemId, text, order } of yield where('checklistItem', 'taskId', task.id)) {
+    const fields = { taskId: id, text, order, done: false };
+    save('checklistItem', newRecord(derivedId(id, itemId), fields, at));
+  }
+}
+
+function* withdrawSuccessor(task, { at, save }) {
+  const successor = yield get('task', successorId(task.id));
+  if (!isLive(successor) || !isUntouched(successor)) return;
+  const plans = yield where('planItem', 'taskId', successor.id);
+  const checklist = yield where('checklistItem', 'taskId', successor.id);
+  const isAsCopied = (item) => item.updatedAt === successor.createdAt && isUntouched(item);
+  if (plans.length > 0 || !checklist.every(isAsCopied)) return;
+
+  save('task', { ...successor, deletedAt: at });
+  for (const item of checklist) save('checklistItem', { ...item, deletedAt: at });
+}
+
+export function* afterTaskChange(before, after, context) {
+  if (!before || !after.repeat || (before.status === 'done') === (after.status === 'done')) return;
+  yield* after.status === 'done' ? addSuccessor(after, context) : withdrawSuccessor(after, context);
+}

@@ -1,0 +1,89 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+const PHONE = ['phone/**/*.js'];
+
+const forbidImports = (files, regex, message) => ({
+  files,
+  ignores: ['**/*.test.js', '**/test/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+});
+
+export default defineConfig([
+  { ignores: ['server/web', 'phone/.expo', 'phone/android', 'phone/ios', '.cache'] },
+  js.configs.recommended,
+  { files: PHONE, extends: [expo] },
+  {
+    files: PHONE,
+    languageOptions: {
+      globals: { requestIdleCallback: 'readonly', cancelIdleCallback: 'readonly' },
+    },
+    settings: {
+      'import/resolver': { typescript: { project: 'phone/jsconfig.json' } },
+    },
+  },
+  {
+    files: [
+      'server/**',
+      'scripts/**',
+      'e2e/**',
+      'bench/**',
+      '**/test/**',
+      '**/*.test.js',
+      '**/*.cjs',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['phone/test/native/**'], languageOptions: { globals: globals.jest } },
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+  },
+
+  // Imports point one way: the phone and the server use the domain, and never each other.
+  forbidImports(
+    ['domain/**/*.js'],
+    '^(?!\\.|date-fns/|uuid$|zod$)|/(server|phone)/',
+    'The domain is pure rules. It imports no I/O, React or other workspace.',
+  ),
+  forbidImports(
+    ['server/**/*.js'],
+    '(^|/)phone(/|$)|^react|^expo|/domain/src',
+    'The server uses only the domain’s entry points.',
+  ),
+  forbidImports(
+    ['server/src/services/**/*.js'],
+    '(^|/)(phone|routes|plugins)(/|$)|/domain/src',
+    'Routes call services, not the other way.',
+  ),
+  forbidImports(
+    ['server/src/db/**/*.js'],
+    '(^|/)(phone|routes|plugins|services)(/|$)|/domain/src',
+    'The database layer calls nothing above it.',
+  ),
+  forbidImports(
+    PHONE,
+    '(^|/)server(/|$)|^node:|/domain/src|^@startup-workspace/domain/schemas$',
+    'The phone uses only the domain’s entry points, and gets its schemas from loadSchemas().',
+  ),
+  {
+    files: ['domain/src/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'Rules take the time as an argument.',
+        },
+      ],
+    },
+  },
+]);

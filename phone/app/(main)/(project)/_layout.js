@@ -1,0 +1,1 @@
+export { ProjectGate as default } from '@/components/layout/ProjectGate';

@@ -1,0 +1,1 @@
+export { CaptureLink as default } from '@/components/capture/CaptureLink';

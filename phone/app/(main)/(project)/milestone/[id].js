@@ -1,0 +1,1 @@
+export { MilestoneScreen as default } from '@/components/roadmap/MilestoneScreen';

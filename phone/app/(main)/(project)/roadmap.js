@@ -1,0 +1,1 @@
+export { RoadmapScreen as default } from '@/components/roadmap/RoadmapScreen';

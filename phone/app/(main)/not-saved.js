@@ -1,0 +1,1 @@
+export { NotSavedScreen as default } from '@/components/sync/NotSavedScreen';

@@ -1,0 +1,1 @@
+export { ProjectPickerScreen as default } from '@/components/projects/ProjectPickerScreen';

@@ -1,0 +1,3 @@
+import '@/start';
+
+export { AppRoot as default } from '@/components/layout/AppRoot';

@@ -1,0 +1,2 @@
+export const fetchActivity = (client, projectId, params) =>
+  client.request({ url: `/projects/${projectId}/activity`, params });

@@ -1,0 +1,156 @@
+// Who is signed in on this device, and their sync engine. It is read from the device at start-up,
+// so opening the app never waits for the network.
+import { QueryClient } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { signOut as endSignIn } from '../api/authApi';
+import { createHttp, createUserClient } from '../api/client';
+import { Unreachable } from '../api/errors';
+import { createSyncApi } from '../api/syncApi';
+import { fixedServerUrl, keepDataOnDevice } from '../device/host';
+import { newId } from '../device/ids';
+import { announce, onAnnouncement, withLock } from '../device/otherTabs';
+import { storage } from '../device/storage';
+import { vault } from '../device/vault';
+import { loadSchemas } from '../sync/loadSchemas';
+import { startSyncing } from '../sync/scheduler';
+import { shelfOf } from '../sync/shelf';
+import { SyncEngine } from '../sync/SyncEngine';
+import { setMorningReminder } from './morningReminder';
+import { loadPreferences } from './preferences';
+
+const shelf = shelfOf(storage);
+const device = { storage, withLock, announce, now: () => Date.now(), newId };
+const SESSION_CHANGED = 'session';
+
+export const queryClient = new QueryClient();
+
+/**
+ * `active` is `{ engine, client, syncing, preferences }` while someone is signed in. `notice` says
+ * why the user is looking at the sign-in screen or the project picker, when they did not ask to.
+ */
+export const useSession = create(() => ({
+  isRestored: false,
+  startFailure: null,
+  active: null,
+  serverUrl: fixedServerUrl,
+  lastEmail: '',
+  notice: null,
+}));
+
+export const httpFor = (serverUrl) => createHttp({ serverUrl, vault });
+
+function deactivate() {
+  const { active } = useSession.getState();
+  active?.syncing.stop();
+  active?.engine.close();
+  active?.preferences.close();
+  useSession.setState({ active: null });
+  queryClient.clear();
+}
+
+function leaveProject({ preferences, syncing }, projectId, name) {
+  if (preferences.store.getState().projectId !== projectId) return;
+  preferences.set({ projectId: null });
+  syncing.follow(null);
+  useSession.setState({ notice: `You no longer have access to ${name ?? 'that project'}.` });
+}
+
+async function activate({ user, deviceId, serverUrl }, accessToken) {
+  const onSignedOut = () => expire(deviceId);
+  const client = createUserClient({ serverUrl, vault, userId: user.id, accessToken, onSignedOut });
+  const engine = new SyncEngine({
+    user,
+    deviceId,
+    device,
+    loadSchemas,
+    api: createSyncApi(client),
+  });
+  const [preferences] = await Promise.all([loadPreferences(engine.shelf), engine.account.open()]);
+  const { projectId } = preferences.store.getState();
+  await Promise.all([projectId && engine.project(projectId).open(), engine.readLists()]);
+
+  deactivate();
+  const active = { engine, client, preferences, syncing: startSyncing(engine, queryClient) };
+  engine.onAccessLost = (id, name) => leaveProject(active, id, name);
+  // The reminder is a convenience, so a device that refuses it must not stop the sign-in.
+  setMorningReminder(preferences.store.getState().morningHour).catch(() => {});
+  useSession.setState({ active, serverUrl, lastEmail: user.email, notice: null });
+}
+
+async function store(session) {
+  await shelf.set('session', session);
+  announce(SESSION_CHANGED);
+}
+
+/** The server refused the refresh token. The queue and the cache stay for the same user's return. */
+async function expire(deviceId) {
+  deactivate();
+  const stored = await shelf.get('session');
+  if (stored?.deviceId !== deviceId) return restore();
+  useSession.setState({ notice: 'Please sign in again. Your unsent changes are kept.' });
+  await store({ serverUrl: stored.serverUrl, lastEmail: stored.user.email });
+}
+
+/** Ends the sign-in on the server. Offline, it is tried again at the next launch. */
+async function finishSignOut(serverUrl) {
+  await withLock('sign-in', async () => {
+    if (!(await shelf.get('session'))?.isSigningOut) return;
+    try {
+      await endSignIn(httpFor(serverUrl), await vault.read());
+    } catch (error) {
+      if (error instanceof Unreachable) return;
+    }
+    await vault.clear();
+    await shelf.set('session', { serverUrl });
+  });
+}
+
+async function restore() {
+  const stored = (await shelf.get('session')) ?? {};
+  const serverUrl = fixedServerUrl ?? stored.serverUrl;
+  if (!stored.user) {
+    deactivate();
+    useSession.setState({ serverUrl, lastEmail: stored.lastEmail ?? '' });
+    if (stored.isSigningOut) finishSignOut(serverUrl);
+  } else if (stored.deviceId !== useSession.getState().active?.engine.deviceId) {
+    await activate({ ...stored, serverUrl });
+  }
+  useSession.setState({ isRestored: true });
+}
+
+export function restoreSession() {
+  onAnnouncement((message) =>
+    message === SESSION_CHANGED ? restore() : useSession.getState().active?.engine.hear(message),
+  );
+  return restore();
+}
+
+/** Signs in with `request(http)`, which answers the server's tokens. */
+export async function beginSession(serverUrl, request) {
+  const [session, accessToken] = await withLock('sign-in', async () => {
+    const { user, ...tokens } = await request(httpFor(serverUrl));
+    const { id, email, displayName } = user;
+    const begun = { serverUrl, user: { id, email, displayName }, deviceId: newId() };
+    useSession.getState().active?.engine.close();
+    await vault.keep(tokens.refreshToken);
+    await store(begun);
+    return [begun, tokens.accessToken];
+  });
+  keepDataOnDevice();
+  await activate(session, accessToken);
+}
+
+/** Signs out on purpose, and clears the user's data from the device. */
+export async function signOut() {
+  const { active, serverUrl } = useSession.getState();
+  await store({ serverUrl, isSigningOut: true });
+  useSession.setState({ lastEmail: '', notice: null });
+  deactivate();
+  await active.engine.erase();
+  await Promise.all([finishSignOut(serverUrl), setMorningReminder(null)]);
+}
+
+export function openProject(projectId) {
+  useSession.getState().active.preferences.set({ projectId });
+  useSession.setState({ notice: null });
+}

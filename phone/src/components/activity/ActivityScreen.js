@@ -1,0 +1,97 @@
+import {
+  capitalized,
+  dayText,
+  daysBetween,
+  fullDayText,
+  RECORD_TYPES,
+} from '@startup-workspace/domain';
+import { useQuery } from '@tanstack/react-query';
+import { memo, useEffect } from 'react';
+import { useCalendar } from '@/device/clock';
+import { timeText } from '@/device/timeText';
+import { openContact, openMilestone, openTask } from '@/navigation/destination';
+import { useProjectScope, useSyncStatus } from '@/sync/hooks';
+import { VirtualList } from '../layout/VirtualList';
+import { CardRow } from '../ui/Card';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Touchable } from '../ui/Touchable';
+import { EventLine } from './EventLine';
+import { useActivity } from './useActivity';
+
+const OPENERS = { task: openTask, contact: openContact, milestone: openMilestone };
+
+const EventRow = memo(function EventRow({ event, first, last, isWaiting }) {
+  const open =
+    event.subjectId && OPENERS[RECORD_TYPES[event.targetType]?.parent?.type ?? event.targetType];
+  const line = (
+    <EventLine
+      event={event}
+      when={`${timeText(event.at)}${isWaiting ? ' · waiting to sync' : ''}`}
+    />
+  );
+  return (
+    <CardRow first={first} last={last}>
+      {open ? <Touchable onPress={() => open(event.subjectId)}>{line}</Touchable> : line}
+    </CardRow>
+  );
+});
+
+const COMPONENTS = { header: SectionHeader, event: EventRow };
+
+function itemsOf(events, waitingCount, { today, dayOf }) {
+  const days = events.map(({ at }) => dayOf(at));
+  return events.flatMap((event, i) => {
+    const first = days[i] !== days[i - 1];
+    const row = {
+      kind: 'event',
+      key: event.id,
+      event,
+      first,
+      last: days[i] !== days[i + 1],
+      isWaiting: i < waitingCount,
+    };
+    if (!first) return row;
+    const title =
+      daysBetween(days[i], today) <= 1
+        ? capitalized(dayText(days[i], today))
+        : fullDayText(days[i], today);
+    // The top heading keeps one key, so that new events appear under it and don't push it out of view.
+    return [{ kind: 'header', key: i === 0 ? 'top' : `day/${event.id}`, title }, row];
+  });
+}
+
+/** The newest page is kept on the device, so the feed has something to show offline. */
+function useKeptPage(newestPage) {
+  const { extras, id } = useProjectScope();
+  useEffect(() => {
+    if (newestPage) extras.set('activity', newestPage.items).catch(() => {});
+  }, [extras, newestPage]);
+  return useQuery({
+    queryKey: ['keptActivity', id],
+    queryFn: async () => (await extras.get('activity')) ?? null,
+    networkMode: 'always',
+  }).data;
+}
+
+export function ActivityScreen() {
+  const calendar = useCalendar();
+  const { query, pending, fetched } = useActivity();
+  const kept = useKeptPage(query.data?.pages[0]);
+  const isOffline = useSyncStatus((status) => status.trouble !== null);
+  const events = [...pending, ...(fetched ?? kept ?? [])];
+  const footer = query.isError ? (
+    <EmptyState icon="cloud-off-outline" title="Earlier activity needs a connection" />
+  ) : query.hasNextPage || (!fetched && events.length === 0) ? (
+    <Loading text="Loading activity…" />
+  ) : null;
+  return (
+    <VirtualList
+      items={itemsOf(events, isOffline ? pending.length : 0, calendar)}
+      components={COMPONENTS}
+      footer={footer}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReachedThreshold={2}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { useCalendar } from '@/device/clock';
+import { useAnyRecord } from '@/sync/hooks';
+import { FORMER_MEMBER } from '../tasks/labels';
+import { Avatar } from '../ui/Avatar';
+import { Fill, Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { deedOf } from './sentences';
+
+/** Who did what, with `when` beneath. Children follow that. */
+export function EventLine({ event, when, children }) {
+  const { today } = useCalendar();
+  const name = useAnyRecord('membership', event.actorId)?.displayName ?? FORMER_MEMBER;
+  return (
+    <Row gap={12} style={styles.line}>
+      <Avatar name={name} />
+      <Fill>
+        <Text style={styles.sentence}>
+          <Text variant="row" style={styles.sentence}>
+            {name}
+          </Text>
+          {` ${deedOf(event, today)}`}
+        </Text>
+        <Text variant="meta">{when}</Text>
+        {children}
+      </Fill>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: 56, paddingHorizontal: 14, paddingVertical: 10, alignItems: 'flex-start' },
+  sentence: { fontSize: 15 },
+});

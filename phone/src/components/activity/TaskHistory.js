@@ -1,0 +1,63 @@
+import { capitalized, dayText } from '@startup-workspace/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useCalendar } from '@/device/clock';
+import { timeText } from '@/device/timeText';
+import { CardRow, edgesOf } from '../ui/Card';
+import { Loading } from '../ui/EmptyState';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+import { EventLine } from './EventLine';
+import { useActivity } from './useActivity';
+
+/** Text that an edit replaced or that lost to a later edit, so that it can be copied back. */
+function KeptText({ detail }) {
+  const kept = [
+    ...Object.entries(detail?.replaced ?? {}).map(
+      ([field, text]) => `${capitalized(field)} before: ${text}`,
+    ),
+    ...Object.entries(detail?.lost ?? {}).map(
+      ([field, text]) =>
+        `A later edit won over this ${field === 'notes' ? 'text' : field}: ${text}`,
+    ),
+  ];
+  return kept.map((text) => (
+    <Text key={text} selectable variant="meta" tone="text">
+      {text}
+    </Text>
+  ));
+}
+
+function Events({ taskId }) {
+  const { today, dayOf } = useCalendar();
+  const { query, pending, fetched } = useActivity(taskId);
+  const events = [...pending, ...(fetched ?? [])];
+  return (
+    <>
+      {events.map((event, index) => (
+        <CardRow key={event.id} {...edgesOf(index, events)}>
+          <EventLine
+            event={event}
+            when={`${capitalized(dayText(dayOf(event.at), today))}, ${timeText(event.at)}`}
+          >
+            <KeptText detail={event.detail} />
+          </EventLine>
+        </CardRow>
+      ))}
+      {query.isLoading && <Loading text="Loading the history…" />}
+      {query.isError && <Text variant="meta">Earlier history needs a connection.</Text>}
+      {query.hasNextPage && <TextLink onPress={() => query.fetchNextPage()}>Show earlier</TextLink>}
+    </>
+  );
+}
+
+export function TaskHistory({ taskId }) {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <View>
+      <SectionHeader title="History" expanded={isShown} onToggle={() => setIsShown(!isShown)} />
+      {isShown && <Events taskId={taskId} />}
+    </View>
+  );
+}

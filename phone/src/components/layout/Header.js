@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/navigation/destination';
+import { themedStyles } from '@/theme';
+import { SyncStrip } from '../sync/SyncStrip';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Column } from './Page';
+
+/** The bar at the top of a signed-in screen, with the sync status under it. */
+export function HeaderBar({ children }) {
+  const styles = useStyles();
+  return (
+    <View role="banner">
+      <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+        <Column style={styles.content}>{children}</Column>
+      </View>
+      <SyncStrip />
+    </View>
+  );
+}
+
+/** A title with a way back, unless `onBack` is null. Children are its actions. */
+export function Header({ title, closes = false, onBack = goBack, children }) {
+  const styles = useStyles();
+  return (
+    <HeaderBar>
+      {onBack && (
+        <IconButton
+          icon={closes ? 'close' : 'arrow-left'}
+          label={closes ? 'Close' : 'Back'}
+          tone="link"
+          onPress={() => onBack()}
+        />
+      )}
+      <Text variant="heading" aria-level={1} tone="link" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </HeaderBar>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.shell },
+  content: { minHeight: 56, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, marginLeft: 10 },
+}));

@@ -1,0 +1,47 @@
+import { Redirect, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useSession } from '@/auth/session';
+import { rememberDestination } from '@/navigation/destination';
+import { ActiveContext, ProjectContext } from '@/sync/hooks';
+import { SheetHost } from '../ui/sheet';
+import { hideToast } from '../ui/toast';
+import { STACK_OPTIONS } from './AppRoot';
+
+function ToSignIn() {
+  const pathname = usePathname();
+  const params = useGlobalSearchParams();
+  useEffect(() => rememberDestination(pathname, params), [pathname, params]);
+  return <Redirect href="/sign-in" />;
+}
+
+function SignedIn({ active }) {
+  const projectId = useStore(active.preferences.store, (state) => state.projectId);
+  useEffect(() => {
+    // Reading the rest of the cache and syncing wait until the first screen has been drawn.
+    function begin() {
+      active.syncing.follow(projectId);
+      active.engine.loadSchemas();
+    }
+    const idle = requestIdleCallback(begin, { timeout: 1000 });
+    return () => {
+      cancelIdleCallback(idle);
+      hideToast();
+    };
+  }, [active, projectId]);
+
+  return (
+    <ActiveContext value={active}>
+      <ProjectContext value={projectId && active.engine.project(projectId)}>
+        <Stack screenOptions={STACK_OPTIONS} />
+        <SheetHost key={projectId} />
+      </ProjectContext>
+    </ActiveContext>
+  );
+}
+
+/** Everything behind sign-in. A new sign-in starts its screens afresh, so nothing of the last shows. */
+export function SignedInGate() {
+  const active = useSession((session) => session.active);
+  return active ? <SignedIn key={active.engine.deviceId} active={active} /> : <ToSignIn />;
+}

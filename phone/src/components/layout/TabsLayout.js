@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+import { TABS } from '@/navigation/tables';
+import { useProfile, useProject } from '@/sync/hooks';
+import { radius, TOUCH_SIZE } from '@/theme';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Fill } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { HeaderBar } from './Header';
+import { TabBar } from './TabBar';
+
+function ProjectHeader() {
+  const name = useProject()?.name;
+  const { displayName } = useProfile();
+  return (
+    <HeaderBar>
+      <Fill>
+        <Touchable
+          label={`Switch project, now ${name}`}
+          onPress={() => router.push('/projects')}
+          style={styles.project}
+        >
+          <Text variant="heading" aria-level={1} tone="link" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Icon name="menu-down" tone="link" />
+        </Touchable>
+      </Fill>
+      <IconButton
+        icon="map-marker-path"
+        label="Roadmap"
+        tone="link"
+        size={24}
+        onPress={() => router.push('/roadmap')}
+      />
+      <Touchable label="Settings" onPress={() => router.push('/settings')} style={styles.account}>
+        <Avatar name={displayName} />
+      </Touchable>
+    </HeaderBar>
+  );
+}
+
+export function TabsLayout() {
+  return (
+    <View style={styles.layout}>
+      <ProjectHeader />
+      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ route }) => (
+          <Tabs.Screen key={route} name={route} />
+        ))}
+      </Tabs>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+  project: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    borderRadius: radius.card,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  name: { flexShrink: 1 },
+  account: { padding: 6, marginHorizontal: 4, borderRadius: TOUCH_SIZE / 2 },
+});

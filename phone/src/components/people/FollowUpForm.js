@@ -1,0 +1,45 @@
+import { addDays } from '@startup-workspace/domain';
+import { todayNow } from '@/device/clock';
+import { useProjectScope } from '@/sync/hooks';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/form';
+import { RecordSheet, useRecordForm } from '../ui/RecordSheet';
+import { Row } from '../ui/Row';
+import { closeSheet } from '../ui/sheet';
+import { followUpActionsOf } from './followUpActions';
+import { instantOf, MomentField, momentOf } from './MomentField';
+
+export function FollowUpForm({ contact, followUp }) {
+  const actions = followUpActionsOf(useProjectScope());
+  const editing = useRecordForm({
+    type: 'followUp',
+    record: followUp,
+    fixed: { contactId: contact.id },
+    blank: { note: '', dueAt: { day: addDays(todayNow(), 1), time: '09:00' } },
+    toValues: (record) => ({ ...record, dueAt: momentOf(record.dueAt) }),
+    toFields: (values) => ({ ...values, dueAt: instantOf(values.dueAt) }),
+  });
+  const { control } = editing.form;
+  const closing = (act) => () => {
+    closeSheet();
+    act(followUp);
+  };
+  const below = followUp && (
+    <Row wrap style={{ justifyContent: 'center' }}>
+      {followUp.status === 'open' && (
+        <Button mode="text" onPress={closing(actions.skip)}>
+          Skip it
+        </Button>
+      )}
+      <Button danger mode="text" onPress={closing(actions.remove)}>
+        Delete
+      </Button>
+    </Row>
+  );
+  return (
+    <RecordSheet title={`Follow up with ${contact.name}`} editing={editing} below={below}>
+      <TextField control={control} name="note" label="Note" />
+      <MomentField control={control} name="dueAt" label="Due" />
+    </RecordSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { deleteWrite, INTERACTION_KINDS } from '@startup-workspace/domain';
+import { nowIso } from '@/device/clock';
+import { useProjectScope } from '@/sync/hooks';
+import { perform } from '@/sync/perform';
+import { titlesOf } from '../projects/labels';
+import { Button } from '../ui/Button';
+import { ChoiceField, TextField } from '../ui/form';
+import { RecordSheet, useRecordForm } from '../ui/RecordSheet';
+import { closeSheet } from '../ui/sheet';
+import { instantOf, MomentField, momentOf } from './MomentField';
+
+export const KIND_TITLES = titlesOf(INTERACTION_KINDS);
+
+export function InteractionForm({ contact, interaction }) {
+  const scope = useProjectScope();
+  const editing = useRecordForm({
+    type: 'interaction',
+    record: interaction,
+    fixed: { contactId: contact.id },
+    blank: { kind: 'meeting', summary: '', date: momentOf(nowIso()) },
+    toValues: (record) => ({ ...record, date: momentOf(record.date) }),
+    toFields: (values) => ({ ...values, date: instantOf(values.date) }),
+  });
+  const { control } = editing.form;
+  function remove() {
+    closeSheet();
+    perform(scope, [deleteWrite('interaction', interaction.id)], 'Interaction deleted');
+  }
+  const below = interaction && (
+    <Button danger mode="text" onPress={remove}>
+      Delete
+    </Button>
+  );
+  return (
+    <RecordSheet
+      title={interaction ? 'Edit interaction' : 'Log an interaction'}
+      detail={contact.name}
+      editing={editing}
+      below={below}
+    >
+      <ChoiceField control={control} name="kind" label="Kind" options={KIND_TITLES} />
+      <TextField multiline control={control} name="summary" label="Summary" />
+      <MomentField control={control} name="date" label="When" />
+    </RecordSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { localDayOf } from '@startup-workspace/domain';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { DateInput, TimeInput } from '@/device/DateInput';
+import { FieldError } from '../ui/FieldError';
+import { Fill, Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+/** An instant as the device's day and time, which is how a form holds it. */
+export const momentOf = (instant) => ({
+  day: localDayOf(instant),
+  time: lightFormat(new Date(instant), 'HH:mm'),
+});
+
+/** Null if the day or the time was left empty, which the record's schema then reports. */
+export const instantOf = ({ day, time }) => new Date(`${day}T${time}:00`).toJSON();
+
+export function MomentField({ control, name, label }) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <View>
+      <Text variant="meta">{label}</Text>
+      <Row>
+        <Fill>
+          <DateInput
+            label="Date"
+            value={value.day}
+            onChange={(day) => onChange({ ...value, day })}
+          />
+        </Fill>
+        <Fill>
+          <TimeInput
+            label="Time"
+            value={value.time}
+            onChange={(time) => onChange({ ...value, time })}
+          />
+        </Fill>
+      </Row>
+      <FieldError message={fieldState.error && 'Choose a date and a time.'} />
+    </View>
+  );
+}

@@ -1,0 +1,142 @@
+import { ascending, folded, searcher } from '@startup-workspace/domain';
+import { memo, useDeferredValue, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { openContact } from '@/navigation/destination';
+import { useCan, useIsWhole, useRecord, useTable } from '@/sync/hooks';
+import { PAGE_PADDING } from '@/theme';
+import { Column } from '../layout/Page';
+import { cardItems, VirtualList } from '../layout/VirtualList';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { CardRow } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { ListItem } from '../ui/ListItem';
+import { Fill, Row } from '../ui/Row';
+import { SearchField } from '../ui/SearchField';
+import { openSheet } from '../ui/sheet';
+import { ContactForm } from './ContactForm';
+import { useDueFollowUps } from './dueFollowUps';
+
+const searchContacts = searcher(({ name, company, role, email, tags }) =>
+  [name, company, role, email, ...tags].join('\n'),
+);
+
+export const positionOf = ({ role, company }) => [role, company].filter(Boolean).join(', ');
+
+const ContactRow = memo(function ContactRow({ id, first, last, isDue }) {
+  const contact = useRecord('contact', id);
+  if (!contact) return null;
+  return (
+    <CardRow first={first} last={last}>
+      <ListItem
+        title={contact.name}
+        detail={positionOf(contact)}
+        before={<Avatar name={contact.name} size={40} />}
+        after={isDue && <Badge text="Follow up" tone="errorText" />}
+        onPress={() => openContact(id)}
+      />
+    </CardRow>
+  );
+});
+
+const COMPONENTS = { contact: ContactRow };
+const add = () => openSheet(<ContactForm />);
+
+function byName(contacts) {
+  const keyed = contacts.map((contact) => [folded(contact.name), contact]);
+  return keyed.sort(ascending(([key]) => key)).map(([, contact]) => contact);
+}
+
+function NoContacts({ hasContacts }) {
+  const canEdit = useCan('people.edit');
+  if (!useIsWhole()) return <Loading text="Loading your contacts…" />;
+  if (hasContacts)
+    return (
+      <EmptyState
+        icon="magnify"
+        title="Nobody matches"
+        text="Clear the search or the tag to see everyone."
+      />
+    );
+  return (
+    <EmptyState
+      icon="account-multiple-outline"
+      title="No contacts yet"
+      text="Keep investors, customers and advisors here, with what you promised each."
+    >
+      {canEdit && <Button onPress={add}>Add a contact</Button>}
+    </EmptyState>
+  );
+}
+
+export function PeopleScreen() {
+  const [query, setQuery] = useState('');
+  const [chosenTag, setChosenTag] = useState(null);
+  const canEdit = useCan('people.edit');
+  const contacts = byName(useTable('contact').all());
+  const tags = [...new Set(contacts.flatMap((contact) => contact.tags))].sort();
+  const tag = tags.includes(chosenTag) ? chosenTag : null;
+  const searched = useDeferredValue(query);
+  const found = contacts
+    .filter(searchContacts(searched))
+    .filter((contact) => !tag || contact.tags.includes(tag));
+  const dueIds = new Set(useDueFollowUps().map(({ contactId }) => contactId));
+  const items = cardItems('contact', found).map((item) => ({
+    ...item,
+    isDue: dueIds.has(item.id),
+  }));
+  return (
+    <View style={styles.screen}>
+      <Column style={styles.controls}>
+        <Row gap={0}>
+          <Fill>
+            <SearchField label="Search people" value={query} onChangeText={setQuery} />
+          </Fill>
+          {canEdit && (
+            <View style={styles.add}>
+              <IconButton
+                icon="account-plus-outline"
+                label="New contact"
+                tone="link"
+                onPress={add}
+              />
+            </View>
+          )}
+        </Row>
+        {tags.length > 0 && (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.tags}
+          >
+            {tags.map((one) => (
+              <Chip
+                key={one}
+                role="checkbox"
+                text={one}
+                selected={one === tag}
+                onPress={() => setChosenTag(one === tag ? null : one)}
+              />
+            ))}
+          </ScrollView>
+        )}
+      </Column>
+      <VirtualList
+        items={items}
+        components={COMPONENTS}
+        showing={`${tag} ${searched}`}
+        footer={items.length === 0 ? <NoContacts hasContacts={contacts.length > 0} /> : null}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: { paddingHorizontal: PAGE_PADDING, paddingTop: 12, paddingBottom: 8, gap: 4 },
+  add: { marginLeft: 4, marginRight: -8 },
+  tags: { gap: 8 },
+});

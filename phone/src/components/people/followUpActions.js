@@ -1,0 +1,40 @@
+import {
+  addDays,
+  completeWrite,
+  dayText,
+  deleteWrite,
+  reopenWrite,
+  updateWrite,
+} from '@startup-workspace/domain';
+import { todayNow } from '@/device/clock';
+import { signalDone } from '@/device/haptics';
+import { perform } from '@/sync/perform';
+import { openDayMenu } from '../ui/DayMenu';
+
+export function followUpActionsOf(scope) {
+  const nameOf = ({ contactId }) => scope.view.get('contact', contactId)?.name;
+  const update = ({ id }, fields, message) =>
+    perform(scope, [updateWrite('followUp', id, fields)], message);
+  return {
+    complete(followUp) {
+      signalDone();
+      return perform(
+        scope,
+        [completeWrite('followUp', followUp.id, todayNow())],
+        `Followed up with ${nameOf(followUp)}`,
+      );
+    },
+    reopen: ({ id }) => perform(scope, [reopenWrite('followUp', id)], 'Follow-up reopened'),
+    skip: (followUp) => update(followUp, { status: 'skipped' }, 'Follow-up skipped'),
+    wake: (followUp) => update(followUp, { snoozedUntil: null }, 'The follow-up is back'),
+    remove: ({ id }) => perform(scope, [deleteWrite('followUp', id)], 'Follow-up deleted'),
+    offerSnooze: (followUp) =>
+      openDayMenu({
+        title: 'Snooze until',
+        detail: `Follow up with ${nameOf(followUp)}`,
+        earliest: addDays(todayNow(), 1),
+        onChoose: (day) =>
+          update(followUp, { snoozedUntil: day }, `Snoozed until ${dayText(day, todayNow())}`),
+      }),
+  };
+}

@@ -1,0 +1,66 @@
+import { fullDayText, MILESTONE_STATUSES } from '@startup-workspace/domain';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { todayNow, useCalendar } from '@/device/clock';
+import { titlesOf } from '../projects/labels';
+import { Chip, ChipRow } from '../ui/Chip';
+import { DayMenu } from '../ui/DayMenu';
+import { FieldError } from '../ui/FieldError';
+import { ChoiceField, TextField } from '../ui/form';
+import { RecordSheet, useRecordForm } from '../ui/RecordSheet';
+
+const STATUS_TITLES = titlesOf(MILESTONE_STATUSES);
+
+/** Adds a milestone, or edits `milestone`. */
+export function MilestoneForm({ milestone }) {
+  const { today } = useCalendar();
+  const [isPickingDay, setIsPickingDay] = useState(false);
+  const editing = useRecordForm({
+    type: 'milestone',
+    record: milestone,
+    blank: { title: '', targetDate: null, status: 'planned' },
+    toFields: (values) =>
+      values.status === 'done' ? { ...values, completedOn: todayNow() } : values,
+  });
+  const { control } = editing.form;
+  const {
+    field: { value: target, onChange: setTarget },
+    fieldState,
+  } = useController({ control, name: 'targetDate' });
+
+  if (isPickingDay) {
+    return (
+      <DayMenu
+        title="Target date"
+        value={target}
+        clearTitle="No target date"
+        onChoose={setTarget}
+        onClose={() => setIsPickingDay(false)}
+      />
+    );
+  }
+  return (
+    <RecordSheet title={milestone ? 'Edit milestone' : 'New milestone'} editing={editing}>
+      <TextField
+        autoFocus={!milestone}
+        control={control}
+        name="title"
+        label="Title"
+        onSubmitEditing={() => editing.submit()}
+      />
+      <View>
+        <ChipRow>
+          <Chip
+            icon="calendar-outline"
+            text={target ? `Target: ${fullDayText(target, today)}` : 'Target date'}
+            selected={Boolean(target)}
+            onPress={() => setIsPickingDay(true)}
+          />
+        </ChipRow>
+        <FieldError message={fieldState.error?.message} />
+      </View>
+      <ChoiceField control={control} name="status" label="Status" options={STATUS_TITLES} />
+    </RecordSheet>
+  );
+}

@@ -1,0 +1,148 @@
+import { countOf, daysBetween, nextMilestone, reorderWrite } from '@startup-workspace/domain';
+import { StyleSheet, View } from 'react-native';
+import { useCalendar } from '@/device/clock';
+import { openMilestone } from '@/navigation/destination';
+import { useCan, useProject, useProjectScope } from '@/sync/hooks';
+import { perform } from '@/sync/perform';
+import { CaptureButton } from '../capture/CaptureButton';
+import { Header } from '../layout/Header';
+import { Page } from '../layout/Page';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { moveItems, Reorderable } from '../ui/Reorderable';
+import { Fill, Row } from '../ui/Row';
+import { openSheet } from '../ui/sheet';
+import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
+import { Touchable } from '../ui/Touchable';
+import { MilestoneForm } from './MilestoneForm';
+import { openMilestoneMenu } from './milestoneMenu';
+import { HealthBadge, lookOf, MilestoneStanding } from './MilestoneStanding';
+import { StarterSet } from './StarterSet';
+import { useRoadmap } from './useRoadmap';
+
+function NextTile({ next }) {
+  const { today } = useCalendar();
+  if (!next) return <Tile icon="party-popper" figure="All done" caption="Time for the next goal" />;
+  if (!next.targetDate)
+    return <Tile icon="calendar-clock-outline" figure="No date" caption={`For ${next.title}`} />;
+  const days = daysBetween(today, next.targetDate);
+  const figure = days === 0 ? 'Today' : countOf(Math.abs(days), 'day');
+  const caption = `${days < 0 ? 'Past' : days === 0 ? 'Target of' : 'To'} ${next.title}`;
+  return (
+    <Tile
+      icon="calendar-clock-outline"
+      tone={days < 0 ? 'error' : 'primary'}
+      figure={figure}
+      caption={caption}
+    />
+  );
+}
+
+function MilestoneCard({ milestone, handle, onMore }) {
+  const { icon, tone } = lookOf(milestone);
+  return (
+    <Card padded={false} style={styles.card}>
+      <Touchable
+        onPress={() => openMilestone(milestone.id)}
+        style={[styles.body, !onMore && styles.wide]}
+      >
+        <Row>
+          <Icon name={icon} tone={tone} />
+          <Fill>
+            <Text variant="row" numberOfLines={2}>
+              {milestone.title}
+            </Text>
+          </Fill>
+          <HealthBadge milestone={milestone} />
+        </Row>
+        <MilestoneStanding milestone={milestone} />
+      </Touchable>
+      {onMore && (
+        <View style={styles.controls}>
+          {handle}
+          <IconButton
+            icon="dots-horizontal"
+            label={`More for ${milestone.title}`}
+            onPress={onMore}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function RoadmapScreen() {
+  const scope = useProjectScope();
+  const stage = useProject()?.stage;
+  const milestones = useRoadmap();
+  const canEdit = useCan('roadmap.edit');
+  const ids = milestones.map(({ id }) => id);
+  const add = () => openSheet(<MilestoneForm />);
+  const reorder = (order) =>
+    perform(scope, [reorderWrite('milestone', order)], 'Roadmap reordered');
+  const renderItem = (milestone, index, handle) => (
+    <MilestoneCard
+      milestone={milestone}
+      handle={handle}
+      onMore={
+        canEdit &&
+        (() => openMilestoneMenu(scope, milestone, { moves: moveItems(ids, index, reorder) }))
+      }
+    />
+  );
+
+  const header = (
+    <Header title="Roadmap">
+      {canEdit && <IconButton icon="plus" label="Add milestone" tone="link" onPress={add} />}
+    </Header>
+  );
+  if (milestones.length === 0) {
+    return (
+      <Page header={header}>
+        {canEdit && stage ? (
+          <>
+            <StarterSet stage={stage} />
+            <Button mode="outlined" onPress={add}>
+              Write my own
+            </Button>
+          </>
+        ) : (
+          <EmptyState
+            icon="map-marker-path"
+            title="No milestones yet"
+            text="An owner sets up the roadmap."
+          />
+        )}
+      </Page>
+    );
+  }
+  return (
+    <Page header={header} floating={<CaptureButton />}>
+      <Row>
+        <Tile
+          icon="flag-checkered"
+          figure={`${milestones.filter(({ status }) => status === 'done').length} of ${milestones.length}`}
+          caption="Milestones done"
+        />
+        <NextTile next={nextMilestone(milestones)} />
+      </Row>
+      <Reorderable
+        items={milestones}
+        gap={8}
+        renderItem={renderItem}
+        onReorder={canEdit ? reorder : undefined}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  body: { flex: 1, gap: 6, padding: 14, paddingRight: 4, justifyContent: 'center' },
+  wide: { paddingRight: 14 },
+  controls: { justifyContent: 'space-between', paddingVertical: 2 },
+});

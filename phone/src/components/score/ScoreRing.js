@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useColors } from '@/theme';
+import { Text } from '../ui/Text';
+
+const SIZE = 72;
+const STROKE = 6;
+const RADIUS = (SIZE - STROKE) / 2;
+const LENGTH = 2 * Math.PI * RADIUS;
+
+export function changeWords(change) {
+  if (change === undefined) return '';
+  return change === 0 ? 'no change' : `${change > 0 ? 'up' : 'down'} ${Math.abs(change)}`;
+}
+
+/** The score in a ring, with its arrow beneath. The control around it carries the words. */
+export const ScoreRing = memo(function ScoreRing({ total, change }) {
+  const colors = useColors();
+  const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
+  return (
+    <View style={styles.score}>
+      <View style={styles.ring}>
+        <Svg width={SIZE} height={SIZE} style={styles.drawing}>
+          <Circle {...circle} stroke={colors.track} />
+          {total > 0 && (
+            <Circle
+              {...circle}
+              stroke={colors.primary}
+              strokeLinecap="round"
+              strokeDasharray={`${(LENGTH * total) / 100} ${LENGTH}`}
+            />
+          )}
+        </Svg>
+        <Text variant="greeting" role={undefined} allowFontScaling={false}>
+          {total ?? '—'}
+        </Text>
+      </View>
+      {change === undefined ? (
+        <Text variant="small" tone="muted">
+          Readiness
+        </Text>
+      ) : (
+        <Text variant="small" tone={change > 0 ? 'success' : change < 0 ? 'errorText' : 'muted'}>
+          {change === 0 ? '→ 0' : `${change > 0 ? '↑' : '↓'} ${Math.abs(change)}`}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'center', gap: 4 },
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,124 @@
+import { can, countOf, durationText, updateWrite } from '@startup-workspace/domain';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { signOut } from '@/auth/session';
+import { PROJECT_PAGES } from '@/navigation/tables';
+import {
+  useActive,
+  useProfile,
+  useProject,
+  useProjectScope,
+  useRole,
+  useSyncStatus,
+} from '@/sync/hooks';
+import { perform, reporting } from '@/sync/perform';
+import { Header } from '../layout/Header';
+import { Page } from '../layout/Page';
+import { CAPACITY_CHOICES, useCapacity } from '../plan/useCapacity';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListItem } from '../ui/ListItem';
+import { confirm, openChoice } from '../ui/menus';
+import { SectionHeader } from '../ui/SectionHeader';
+import { openSheet } from '../ui/sheet';
+import { MorningReminder } from './MorningReminder';
+import { NameForm, PasswordForm } from './ProfileForms';
+
+const chevron = <Icon name="chevron-right" />;
+
+function ProjectPages() {
+  const role = useRole();
+  const project = useProject();
+  if (!project) return null;
+  return (
+    <View>
+      <SectionHeader title={project.name} />
+      <Card padded={false}>
+        {PROJECT_PAGES.filter(({ permission }) => !permission || can(role, permission)).map(
+          ({ href, title, icon }) => (
+            <ListItem
+              key={href}
+              icon={icon}
+              title={title}
+              after={chevron}
+              onPress={() => router.push(href)}
+            />
+          ),
+        )}
+      </Card>
+    </View>
+  );
+}
+
+function SignOut() {
+  const { engine } = useActive();
+  const refused = useSyncStatus((status) => status.notSaved.length);
+  async function ask() {
+    // From storage, since another tab or a project that is not open may have some.
+    await engine.scopesWithQueue();
+    const unsent = engine.status.getState().waiting + refused;
+    if (unsent === 0) return signOut();
+    return confirm({
+      title: `${countOf(unsent, 'change')} not on the server`,
+      text: 'Signing out clears this device, so those changes would be lost. Stay signed in until they are sent to keep them.',
+      action: 'Sign out anyway',
+      onConfirm: () => reporting(signOut()),
+    });
+  }
+  return (
+    <ListItem icon="logout" tone="errorText" title="Sign out" onPress={() => reporting(ask())} />
+  );
+}
+
+export function SettingsScreen() {
+  const { engine } = useActive();
+  const { id, displayName, email } = useProfile();
+  const hasProject = Boolean(useProjectScope());
+  const { usual } = useCapacity();
+  const chooseCapacity = () =>
+    openChoice({
+      title: 'Time for tasks on a usual day',
+      options: CAPACITY_CHOICES.map((value) => ({ value, title: durationText(value) })),
+      value: usual,
+      onChoose: (dayCapacityMin) =>
+        perform(engine.account, [updateWrite('profile', id, { dayCapacityMin })]),
+    });
+  return (
+    <Page header={<Header title="Settings" />}>
+      <Card padded={false}>
+        <ListItem
+          title={displayName}
+          detail={email}
+          before={<Avatar name={displayName} size={40} />}
+          after={<Icon name="pencil-outline" />}
+          onPress={() => openSheet(<NameForm />)}
+        />
+        <ListItem
+          icon="timer-sand"
+          title="Day capacity"
+          detail={`${durationText(usual)} for tasks`}
+          after={chevron}
+          onPress={chooseCapacity}
+        />
+        <MorningReminder />
+        <ListItem
+          icon="lock-outline"
+          title="Change password"
+          after={chevron}
+          onPress={() => openSheet(<PasswordForm />)}
+        />
+      </Card>
+      {hasProject && <ProjectPages />}
+      <Card padded={false}>
+        <ListItem
+          icon="swap-horizontal"
+          title="Switch project"
+          after={chevron}
+          onPress={() => router.navigate('/projects')}
+        />
+        <SignOut />
+      </Card>
+    </Page>
+  );
+}

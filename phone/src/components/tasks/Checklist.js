@@ -1,0 +1,74 @@
+import { byOrder, createWrite, deleteWrite, updateWrite } from '@startup-workspace/domain';
+import { StyleSheet, View } from 'react-native';
+import { newId } from '@/device/ids';
+import { useProjectScope, useTable } from '@/sync/hooks';
+import { perform, quoted } from '@/sync/perform';
+import { AddRow } from '../ui/AddRow';
+import { Card } from '../ui/Card';
+import { CheckCircle } from '../ui/CheckCircle';
+import { IconButton } from '../ui/IconButton';
+import { ProgressBar } from '../ui/ProgressBar';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
+import { RowLine } from './TaskRow';
+
+export function Checklist({ taskId, canEdit }) {
+  const scope = useProjectScope();
+  const items = useTable('checklistItem').where('taskId', taskId).sort(byOrder);
+  const done = items.filter((item) => item.done).length;
+  if (items.length === 0 && !canEdit) return null;
+  const toggle = (item) =>
+    perform(scope, [updateWrite('checklistItem', item.id, { done: !item.done })]);
+  return (
+    <View>
+      <SectionHeader title="Checklist">
+        {items.length > 0 && <Text variant="meta">{`${done} of ${items.length}`}</Text>}
+      </SectionHeader>
+      {items.length > 0 && (
+        <View style={styles.bar}>
+          <ProgressBar label="Checklist progress" value={done} max={items.length} />
+        </View>
+      )}
+      <Card padded={false}>
+        {items.map((item) => (
+          <RowLine key={item.id}>
+            <CheckCircle
+              square
+              checked={item.done}
+              label={item.text}
+              onPress={canEdit ? () => toggle(item) : undefined}
+            />
+            <Text tone={item.done ? 'muted' : undefined} style={styles.text}>
+              {item.text}
+            </Text>
+            {canEdit && (
+              <IconButton
+                icon="close"
+                size={18}
+                label={`Remove ${item.text}`}
+                onPress={() =>
+                  perform(
+                    scope,
+                    [deleteWrite('checklistItem', item.id)],
+                    `Removed ${quoted(item.text)}`,
+                  )
+                }
+              />
+            )}
+          </RowLine>
+        ))}
+        {canEdit && (
+          <AddRow
+            label="Add an item"
+            onAdd={(text) => scope.write([createWrite('checklistItem', newId(), { taskId, text })])}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginBottom: 8 },
+  text: { flex: 1, paddingVertical: 8 },
+});

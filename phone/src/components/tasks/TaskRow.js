@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCan, useRecord } from '@/sync/hooks';
+import { Avatar } from '../ui/Avatar';
+import { CardRow } from '../ui/Card';
+import { CheckCircle } from '../ui/CheckCircle';
+import { Row } from '../ui/Row';
+import { useTaskActions } from './taskActions';
+import { TaskSummary } from './TaskSummary';
+
+export function TaskCheck({ task }) {
+  const actions = useTaskActions();
+  const canEdit = useCan('work.edit');
+  const isDone = task.status === 'done';
+  const toggle = () => (isDone ? actions.reopen(task) : actions.complete([task]));
+  return (
+    <CheckCircle
+      checked={isDone}
+      tone={task.priority === 'high' ? 'error' : 'muted'}
+      label={`Complete ${task.title}`}
+      onPress={canEdit ? toggle : undefined}
+    />
+  );
+}
+
+export function Assignee({ task }) {
+  const name = useRecord('membership', task.assigneeId)?.displayName;
+  if (!name) return null;
+  return (
+    <View role="img" aria-label={`Assigned to ${name}`} style={styles.assignee}>
+      <Avatar name={name} />
+    </View>
+  );
+}
+
+export function RowLine(props) {
+  return <Row gap={4} style={styles.line} {...props} />;
+}
+
+/** A task in a list. With `onSelect(id)` the row picks its task in place of completing or opening it. */
+export const TaskRow = memo(function TaskRow({
+  id,
+  first,
+  last,
+  inMilestone,
+  isSelected,
+  onSelect,
+  onLongPress,
+}) {
+  const task = useRecord('task', id);
+  if (!task) return null;
+  const select = onSelect && (() => onSelect(id));
+  return (
+    <CardRow first={first} last={last}>
+      <RowLine>
+        {select ? (
+          <CheckCircle
+            square
+            checked={isSelected}
+            checkedTone="primary"
+            label={`Select ${task.title}`}
+            onPress={select}
+          />
+        ) : (
+          <TaskCheck task={task} />
+        )}
+        <TaskSummary
+          task={task}
+          inMilestone={inMilestone}
+          onLongPress={onLongPress && (() => onLongPress(id))}
+          {...(select && { onPress: select })}
+        />
+        <Assignee task={task} />
+      </RowLine>
+    </CardRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: 4 },
+  assignee: { paddingHorizontal: 8 },
+});

@@ -1,0 +1,192 @@
+import {
+  dayText,
+  firstNameOf,
+  isOpenTask,
+  isOverdue,
+  isSnoozed,
+  overdueText,
+  restoreWrite,
+} from '@startup-workspace/domain';
+import { setStringAsync } from 'expo-clipboard';
+import { useLocalSearchParams } from 'expo-router';
+import { useSession } from '@/auth/session';
+import { useCalendar } from '@/device/clock';
+import { goBack } from '@/navigation/destination';
+import { useAnyRecord, useCan, useProjectScope, useTable, useUserId } from '@/sync/hooks';
+import { perform, reporting } from '@/sync/perform';
+import { TaskHistory } from '../activity/TaskHistory';
+import { Header } from '../layout/Header';
+import { MissingRecord } from '../layout/MissingRecord';
+import { Page } from '../layout/Page';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { FormError } from '../ui/form';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { Fill, Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+import { showToast } from '../ui/toast';
+import { Checklist } from './Checklist';
+import { FieldChips } from './FieldChips';
+import { PlanChip } from './PlanChip';
+import { useTaskActions } from './taskActions';
+import { Links, TextFields } from './TextFields';
+import { useTaskText } from './useTaskText';
+
+function Standing({ task, plans, canEdit }) {
+  const { today } = useCalendar();
+  const actions = useTaskActions();
+  const userId = useUserId();
+  const members = useTable('membership');
+  const planners = plans
+    .filter((item) => item.userId !== userId)
+    .flatMap((item) => members.get(item.userId) ?? []);
+  if (!isOpenTask(task)) return null;
+  return (
+    <>
+      {isOverdue(task, today) && (
+        <Text variant="label" tone="errorText">
+          {overdueText(task.dueDate, today)}
+        </Text>
+      )}
+      {planners.map(({ id, displayName }) => (
+        <Text key={id} variant="meta">{`In ${firstNameOf(displayName)}’s plan`}</Text>
+      ))}
+      {isSnoozed(task, today) && (
+        <Notice
+          icon="alarm-snooze"
+          text={`Snoozed until ${dayText(task.snoozedUntil, today)}`}
+          after={
+            canEdit && (
+              <TextLink
+                tone="onSelected"
+                onPress={() => actions.update([task], { snoozedUntil: null })}
+              >
+                End snooze
+              </TextLink>
+            )
+          }
+        />
+      )}
+    </>
+  );
+}
+
+function MainAction({ task, save }) {
+  const actions = useTaskActions();
+  const finish = (act) => async () => {
+    if (!(await save())) return;
+    goBack();
+    act?.();
+  };
+  const [text, onPress] =
+    task.kind === 'note'
+      ? ['Convert to task', () => actions.convert([task])]
+      : task.status === 'done'
+        ? ['Reopen', () => actions.reopen(task)]
+        : ['Mark done', finish(() => actions.complete([task]))];
+  return (
+    <Row>
+      <Fill>
+        <Button mode="outlined" onPress={onPress}>
+          {text}
+        </Button>
+      </Fill>
+      <Fill>
+        <Button onPress={finish()}>Save</Button>
+      </Fill>
+    </Row>
+  );
+}
+
+function TaskEditor({ task }) {
+  const scope = useProjectScope();
+  const userId = useUserId();
+  const actions = useTaskActions();
+  const serverUrl = useSession((session) => session.serverUrl);
+  const mayEdit = useCan('work.edit');
+  const canEdit = mayEdit && !task.deletedAt;
+  const { control, onType, save } = useTaskText(task);
+  const plans = useTable('planItem').where('taskId', task.id);
+  const plannedDay = plans.find((item) => item.userId === userId)?.date;
+
+  const copyLink = () =>
+    reporting(
+      setStringAsync(`${serverUrl}/task/${task.id}?project=${scope.id}`).then(() =>
+        showToast('Link copied'),
+      ),
+    );
+  const restore = () => perform(scope, [restoreWrite('task', task.id)]).then(save);
+  const header = (
+    <Header title={task.kind === 'note' ? 'Note' : 'Task'}>
+      <IconButton icon="link-variant" label="Copy link" tone="link" onPress={copyLink} />
+      {canEdit && (
+        <IconButton
+          icon="delete-outline"
+          label="Delete"
+          tone="link"
+          onPress={() => actions.remove([task], goBack)}
+        />
+      )}
+    </Header>
+  );
+  return (
+    <Page header={header} footer={canEdit && <MainAction task={task} save={save} />}>
+      {task.deletedAt && (
+        <Notice
+          kind="warning"
+          text={
+            mayEdit
+              ? 'This was deleted. Anything you typed is saved if you restore it.'
+              : 'This was deleted.'
+          }
+          after={
+            mayEdit && (
+              <TextLink tone="warning" onPress={restore}>
+                Restore
+              </TextLink>
+            )
+          }
+        />
+      )}
+      {mayEdit ? (
+        <TextFields control={control} onType={onType} onLeave={save} onEnter={save} />
+      ) : (
+        <>
+          <Text variant="title" selectable>
+            {task.title}
+          </Text>
+          {task.notes ? <Text selectable>{task.notes}</Text> : null}
+          <Links text={task.notes ?? ''} />
+        </>
+      )}
+      <FormError control={control} />
+      <Standing task={task} plans={plans} canEdit={canEdit} />
+      {task.kind === 'task' &&
+        (canEdit ? (
+          <FieldChips task={task} onChange={(fields) => actions.update([task], fields)}>
+            {isOpenTask(task) && (
+              <PlanChip
+                task={task}
+                day={plannedDay}
+                onChange={(day) => (day ? actions.plan([task], day) : actions.unplan(task))}
+              />
+            )}
+          </FieldChips>
+        ) : (
+          <Card padded={false}>
+            <FieldChips task={task} />
+          </Card>
+        ))}
+      {task.kind === 'task' && <Checklist taskId={task.id} canEdit={canEdit} />}
+      <TaskHistory taskId={task.id} />
+    </Page>
+  );
+}
+
+export function TaskScreen() {
+  const { id } = useLocalSearchParams();
+  const task = useAnyRecord('task', id);
+  return task ? <TaskEditor key={id} task={task} /> : <MissingRecord noun="task" />;
+}

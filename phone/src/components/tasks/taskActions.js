@@ -1,0 +1,204 @@
+// What a tap on a task does. Each action reads the project when it runs, so rows need no listeners.
+import {
+  can,
+  completeWrite,
+  CONVERTED,
+  countOf,
+  countsInProgress,
+  createWrite,
+  dateText,
+  dayText,
+  deleteWrite,
+  passedOverDate,
+  passesDeadline,
+  planWrite,
+  reopenWrite,
+  skippedTo,
+  snoozeTaskWrites,
+  successorId,
+  updateWrite,
+  wakeTaskWrites,
+} from '@startup-workspace/domain';
+import { todayNow } from '@/device/clock';
+import { signalDone } from '@/device/haptics';
+import { newId } from '@/device/ids';
+import { useProjectScope, useUserId } from '@/sync/hooks';
+import { perform, quoted, reporting, undoAction } from '@/sync/perform';
+import { openMenu } from '../ui/menus';
+import { showToast } from '../ui/toast';
+
+export const nameOf = (tasks) =>
+  tasks.length === 1 ? quoted(tasks[0].title) : countOf(tasks.length, 'task');
+
+export const myPlanItem = (view, userId, taskId) =>
+  view.where('planItem', 'taskId', taskId).find((item) => item.userId === userId);
+
+export const personOf = (view, userId) => ({
+  userId,
+  memberIds: new Set(view.where('membership').map(({ id }) => id)),
+});
+
+function deadlineRemark(tasks, day, today) {
+  const passed = tasks.filter((task) => passesDeadline(task, day, today));
+  if (passed.length === 0) return '';
+  return tasks.length === 1
+    ? ', after its deadline'
+    : `, ${passed.length} of them after the deadline`;
+}
+
+/** What finishing a task leads to: words for the message, and offers. */
+function sequelOf(scope, userId, task, today) {
+  const { view } = scope;
+  const next = task.repeat && view.table('task').get(successorId(task.id));
+  if (next) {
+    const passed = passedOverDate({ ...task, completedOn: today });
+    const remark = `. Next: ${dayText(next.dueDate, today)}`;
+    if (!passed) return { remark };
+    const { title, notes, priority, milestoneId, assigneeId, estimateMin } = task;
+    const fields = {
+      title,
+      notes,
+      priority,
+      milestoneId,
+      assigneeId,
+      estimateMin,
+      dueDate: passed,
+    };
+    const date = dateText(passed, today);
+    const onPress = () =>
+      perform(scope, [createWrite('task', newId(), fields)], `Added for ${date}`);
+    return { remark: `${remark}, passing over ${date}`, offer: { text: `Add ${date}`, onPress } };
+  }
+
+  const milestone = view.table('milestone').get(task.milestoneId);
+  const isLast =
+    milestone &&
+    milestone.status !== 'done' &&
+    scope.state.getState().whole &&
+    countsInProgress(task) &&
+    can(view.get('membership', userId)?.role, 'roadmap.edit') &&
+    !view.table('task').groups(openInMilestone).has(milestone.id);
+  if (!isLast) return { remark: '' };
+  const finish = [completeWrite('milestone', milestone.id, today)];
+  return {
+    remark: `, the last task of ${milestone.title}`,
+    offer: {
+      text: 'Finish milestone',
+      onPress: () => perform(scope, finish, `${milestone.title} is done`),
+    },
+  };
+}
+
+const openInMilestone = (task) =>
+  countsInProgress(task) && task.status !== 'done' ? task.milestoneId : null;
+
+function taskActionsOf(scope, userId) {
+  const { view } = scope;
+  const planItemOf = (task) => myPlanItem(view, userId, task.id);
+  const update = (tasks, fields, message) =>
+    perform(
+      scope,
+      tasks.map(({ id }) => updateWrite('task', id, fields)),
+      message,
+    );
+  const remove = (tasks) =>
+    perform(
+      scope,
+      tasks.map(({ id }) => deleteWrite('task', id)),
+      `Deleted ${nameOf(tasks)}`,
+    );
+
+  async function complete(tasks) {
+    const today = todayNow();
+    signalDone();
+    const undo = await scope.write(tasks.map(({ id }) => completeWrite('task', id, today)));
+    const { remark, offer } =
+      tasks.length === 1 ? sequelOf(scope, userId, tasks[0], today) : { remark: '' };
+    showToast(`Completed ${nameOf(tasks)}${remark}`, [
+      ...(offer ? [offer] : []),
+      ...undoAction(scope, undo),
+    ]);
+  }
+
+  function skip(task) {
+    const today = todayNow();
+    const day = skippedTo(task, today);
+    const planItem = planItemOf(task);
+    const writes = [
+      updateWrite('task', task.id, { dueDate: day, occurrenceOn: day }),
+      ...(planItem ? [deleteWrite('planItem', planItem.id)] : []),
+    ];
+    return perform(scope, writes, `Skipped. Next: ${dayText(day, today)}`);
+  }
+
+  return {
+    update,
+    complete: (tasks) => reporting(complete(tasks)),
+    /** Takes Inbox items into the normal workflow. `fields` can file them on the way. */
+    convert: (tasks, fields) =>
+      update(tasks, { ...CONVERTED, ...fields }, `Moved ${nameOf(tasks)} to your tasks`),
+    reopen: (task) => perform(scope, [reopenWrite('task', task.id)], `Reopened ${nameOf([task])}`),
+
+    snooze(task, day) {
+      const today = todayNow();
+      const writes = snoozeTaskWrites(task, day, planItemOf(task), personOf(view, userId));
+      return perform(
+        scope,
+        writes,
+        `Snoozed until ${dayText(day, today)}${deadlineRemark([task], day, today)}`,
+      );
+    },
+
+    wake(task) {
+      const writes = wakeTaskWrites(task, todayNow(), planItemOf(task), personOf(view, userId));
+      return perform(scope, writes, `${nameOf([task])} is back`);
+    },
+
+    /** `more` writes share the one Undo. */
+    plan(tasks, day, more = []) {
+      const today = todayNow();
+      const writes = [...tasks.map(({ id }) => planWrite(userId, id, day)), ...more];
+      const message = `Planned ${nameOf(tasks)} for ${dayText(day, today)}${deadlineRemark(tasks, day, today)}`;
+      return perform(scope, writes, message);
+    },
+
+    unplan: (task) =>
+      perform(
+        scope,
+        [deleteWrite('planItem', planItemOf(task).id)],
+        `Took ${nameOf([task])} out of your plan`,
+      ),
+
+    moveDeadline: (tasks, dueDate) =>
+      update(
+        tasks,
+        { dueDate },
+        dueDate ? `Deadline moved to ${dayText(dueDate, todayNow())}` : 'Deadline removed',
+      ),
+
+    /** Deleting one open repeating task asks what is meant. `then` runs once it is really gone. */
+    remove(tasks, then) {
+      const [task] = tasks;
+      const removeAll = () => remove(tasks).then(then);
+      if (tasks.length > 1 || !task.repeat || task.status === 'done') return removeAll();
+      return openMenu({
+        title: 'This task repeats',
+        detail: task.title,
+        items: [
+          { title: 'Skip this one', icon: 'skip-next-outline', onPress: () => skip(task) },
+          {
+            title: 'Stop repeating',
+            detail: 'Deletes the task',
+            icon: 'delete-outline',
+            tone: 'errorText',
+            onPress: removeAll,
+          },
+        ],
+      });
+    },
+  };
+}
+
+export function useTaskActions() {
+  return taskActionsOf(useProjectScope(), useUserId());
+}

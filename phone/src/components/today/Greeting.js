@@ -1,0 +1,55 @@
+import {
+  dayProgress,
+  durationText,
+  firstNameOf,
+  fullDayText,
+  loadOf,
+  myTasksToday,
+} from '@startup-workspace/domain';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useCalendar, useHour } from '@/device/clock';
+import { useCan, useProfile } from '@/sync/hooks';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const partOfDay = (hour) => (hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening');
+
+function PlanButton() {
+  return <Button onPress={() => router.push('/plan')}>Plan my day</Button>;
+}
+
+export function Greeting({ sections, onShowDone }) {
+  const { today } = useCalendar();
+  const hour = useHour();
+  const name = firstNameOf(useProfile().displayName);
+  const canPlan = useCan('work.edit');
+  const { done, total } = dayProgress(sections);
+  const { minutes } = loadOf(myTasksToday(sections));
+  const line = [
+    fullDayText(today, today),
+    total > 0 && `${done} of ${total} done`,
+    minutes > 0 && `${durationText(minutes)} left`,
+  ];
+  const Words = done > 0 ? Touchable : View;
+  return (
+    <Row wrap style={styles.greeting}>
+      <Words style={styles.words} {...(done > 0 && { onPress: onShowDone })}>
+        <Text
+          variant="title"
+          aria-level={2}
+          numberOfLines={2}
+        >{`Good ${partOfDay(hour)}, ${name}`}</Text>
+        <Text variant="meta">{line.filter(Boolean).join(' · ')}</Text>
+      </Words>
+      {canPlan && <PlanButton />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { paddingTop: 14, paddingBottom: 12 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minHeight: 44 },
+});

@@ -1,0 +1,82 @@
+import { gainOf, recommend } from '@startup-workspace/domain';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { nowIso, useCalendar } from '@/device/clock';
+import { useAccountTable, useCan, useIsWhole, useTable } from '@/sync/hooks';
+import { radius } from '@/theme';
+import { changeWords, ScoreRing } from '../score/ScoreRing';
+import { Card } from '../ui/Card';
+import { Fill } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+import { Touchable } from '../ui/Touchable';
+import { NextStep } from './NextStep';
+
+const milestoneOfTask = (task) => (task.kind === 'task' ? task.milestoneId : null);
+
+function useNextSteps(dayFacts, scoreFacts) {
+  const calendar = useCalendar();
+  const tasks = useTable('task');
+  const isWhole = useIsWhole();
+  const facts = {
+    ...dayFacts,
+    milestones: scoreFacts.milestones,
+    contacts: useTable('contact').all(),
+    dismissals: useAccountTable('dismissal').all(),
+    // Until all tasks are in, no milestone is called empty.
+    hasTasks: (id) => !isWhole || tasks.groups(milestoneOfTask).has(id),
+  };
+  return recommend(facts, calendar).map((step) => ({
+    ...step,
+    gain: gainOf(step, scoreFacts, calendar, nowIso()),
+  }));
+}
+
+function NoSteps({ hasMilestones }) {
+  const canPlan = useCan('roadmap.edit');
+  if (hasMilestones)
+    return <Text tone="muted">No next steps right now. Nothing urgent is waiting on you.</Text>;
+  if (!canPlan) return <Text tone="muted">Add a milestone to start</Text>;
+  return (
+    <>
+      <TextLink onPress={() => router.push('/roadmap')} style={styles.prompt}>
+        Add a milestone to start
+      </TextLink>
+      <Text variant="meta">
+        Your score grows with milestones, tasks done on time and follow-ups.
+      </Text>
+    </>
+  );
+}
+
+export function ScoreCard({ dayFacts, scoring: { score, change, facts } }) {
+  const steps = useNextSteps(dayFacts, facts);
+  const words = [
+    score.total === null ? 'No readiness score yet' : `Readiness score ${score.total}`,
+    changeWords(change?.total),
+  ];
+  return (
+    <Card padded={false} style={styles.card}>
+      <Touchable
+        label={words.filter(Boolean).join(', ')}
+        onPress={() => router.push('/score')}
+        style={styles.ring}
+      >
+        <ScoreRing total={score.total} change={change?.total} />
+      </Touchable>
+      <Fill role="group" aria-label="Next steps" style={steps.length === 0 && styles.words}>
+        {steps.map((step) => (
+          <NextStep key={step.id} {...step} />
+        ))}
+        {steps.length === 0 && <NoSteps hasMilestones={facts.milestones.length > 0} />}
+      </Fill>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 6, paddingLeft: 4 },
+  ring: { padding: 8, borderRadius: radius.card },
+  words: { paddingRight: 12, paddingLeft: 4, paddingBottom: 6 },
+  prompt: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,104 @@
+import { createContext, memo, use, useRef, useState } from 'react';
+import { useCalendar } from '@/device/clock';
+import { useCan } from '@/sync/hooks';
+import { Page } from '../layout/Page';
+import { VirtualList } from '../layout/VirtualList';
+import { FollowUpRow } from '../people/FollowUpRow';
+import { PlanList } from '../plan/PlanList';
+import { useScore } from '../score/useScore';
+import { useTaskActions } from '../tasks/taskActions';
+import { SectionHeader } from '../ui/SectionHeader';
+import { DayNotice } from './DayNotice';
+import { Greeting } from './Greeting';
+import { ScoreCard } from './ScoreCard';
+import { todayItems } from './todayItems';
+import { TodayTaskRow } from './TodayTaskRow';
+import { useDay } from './useDay';
+
+const TITLES = {
+  plan: 'My plan',
+  overdue: 'Overdue',
+  dueToday: 'Due today',
+  followUps: 'Follow-ups',
+  team: 'Team',
+  snoozed: 'Snoozed',
+  done: 'Done today',
+};
+
+const HeaderActions = createContext(null);
+
+const TodayHeader = memo(function TodayHeader({ section, count, expanded }) {
+  const { toggle, planOverdue, reorder } = use(HeaderActions);
+  const canEdit = useCan('work.edit');
+  const actions = {
+    overdue: { text: 'Plan all', onPress: planOverdue },
+    plan: count > 1 ? { text: 'Reorder', onPress: reorder } : undefined,
+  };
+  return (
+    <SectionHeader
+      title={TITLES[section]}
+      count={count}
+      expanded={expanded}
+      onToggle={expanded === undefined ? undefined : () => toggle(section)}
+      action={canEdit ? actions[section] : undefined}
+    />
+  );
+});
+
+const COMPONENTS = { header: TodayHeader, task: TodayTaskRow, followUp: FollowUpRow };
+
+function Summary({ facts, sections, onShowDone }) {
+  const scoring = useScore();
+  return (
+    <>
+      <Greeting sections={sections} onShowDone={onShowDone} />
+      <ScoreCard dayFacts={facts} scoring={scoring} />
+      <DayNotice sections={sections} userId={facts.userId} change={scoring.change} />
+    </>
+  );
+}
+
+export function TodayScreen() {
+  const { today } = useCalendar();
+  const { facts, sections } = useDay();
+  const actions = useTaskActions();
+  const canEdit = useCan('work.edit');
+  const list = useRef(null);
+  // A viewer has no work of their own, so the team's is what they came to see.
+  const [unfolded, setUnfolded] = useState({ team: !canEdit, snoozed: false, done: false });
+  const [isReordering, setIsReordering] = useState(false);
+  const items = todayItems(sections, unfolded);
+
+  function showDone() {
+    setUnfolded({ ...unfolded, done: true });
+    const index = items.findIndex(({ key }) => key === 'done');
+    requestAnimationFrame(() => list.current?.scrollToIndex({ index, animated: true }));
+  }
+
+  if (isReordering) {
+    return (
+      <Page header={null}>
+        <SectionHeader
+          title="Drag to order your plan"
+          action={{ text: 'Done', onPress: () => setIsReordering(false) }}
+        />
+        <PlanList tasks={sections.plan} planItems={facts.planItems} />
+      </Page>
+    );
+  }
+  const headerActions = {
+    toggle: (section) => setUnfolded((now) => ({ ...now, [section]: !now[section] })),
+    planOverdue: () => actions.plan(sections.overdue, today),
+    reorder: () => setIsReordering(true),
+  };
+  return (
+    <HeaderActions value={headerActions}>
+      <VirtualList
+        listRef={list}
+        items={items}
+        components={COMPONENTS}
+        header={<Summary facts={facts} sections={sections} onShowDone={showDone} />}
+      />
+    </HeaderActions>
+  );
+}

@@ -1,0 +1,68 @@
+import { addDays } from '@startup-workspace/domain';
+import { memo } from 'react';
+import { todayNow } from '@/device/clock';
+import { useCan, useRecord } from '@/sync/hooks';
+import { DeadlineMenu } from '../tasks/fieldMenus';
+import { deadlineNote } from '../tasks/PlanChip';
+import { useTaskActions } from '../tasks/taskActions';
+import { Assignee, RowLine, TaskCheck } from '../tasks/TaskRow';
+import { TaskSummary } from '../tasks/TaskSummary';
+import { CardRow } from '../ui/Card';
+import { openDayMenu } from '../ui/DayMenu';
+import { IconButton } from '../ui/IconButton';
+import { openSheet } from '../ui/sheet';
+import { SwipeRow } from '../ui/SwipeRow';
+
+function openSnooze(task, actions) {
+  const today = todayNow();
+  const moveDeadline = ({ dueDate }) => actions.moveDeadline([task], dueDate);
+  openDayMenu({
+    title: 'Snooze until',
+    detail: task.title,
+    earliest: addDays(today, 1),
+    noteOf: deadlineNote(task, today),
+    onChoose: (day) => actions.snooze(task, day),
+    extra: {
+      title: 'Move deadline',
+      icon: 'calendar-edit-outline',
+      onPress: () => openSheet(<DeadlineMenu task={task} onChange={moveDeadline} />),
+    },
+  });
+}
+
+/** `section` is `snoozed`, `done` or `team` for a row of those. */
+export const TodayTaskRow = memo(function TodayTaskRow({ id, first, last, section }) {
+  const task = useRecord('task', id);
+  const actions = useTaskActions();
+  const canEdit = useCan('work.edit');
+  if (!task) return null;
+  const isActive = canEdit && section !== 'snoozed' && section !== 'done';
+  return (
+    <CardRow first={first} last={last}>
+      <SwipeRow
+        right={isActive && { icon: 'check', onSwipe: () => actions.complete([task]) }}
+        left={isActive && { icon: 'alarm-snooze', onSwipe: () => openSnooze(task, actions) }}
+      >
+        <RowLine>
+          <TaskCheck task={task} />
+          <TaskSummary inToday task={task} />
+          {section === 'team' && <Assignee task={task} />}
+          {isActive && (
+            <IconButton
+              icon="alarm-snooze"
+              label={`Snooze ${task.title}`}
+              onPress={() => openSnooze(task, actions)}
+            />
+          )}
+          {canEdit && section === 'snoozed' && (
+            <IconButton
+              icon="undo-variant"
+              label={`Bring back ${task.title}`}
+              onPress={() => actions.wake(task)}
+            />
+          )}
+        </RowLine>
+      </SwipeRow>
+    </CardRow>
+  );
+});

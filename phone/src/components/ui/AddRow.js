@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BareInput } from './BareInput';
+import { FieldError } from './FieldError';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { TextLink } from './TextLink';
+
+/** A line that adds to a list in place and stays ready for the next. `onAdd(text)` may throw. */
+export function AddRow({ label, onAdd }) {
+  const [text, setText] = useState('');
+  const [error, setError] = useState(null);
+  function add() {
+    if (!text.trim()) return;
+    setText('');
+    setError(null);
+    onAdd(text).catch(({ message }) => {
+      setText((typedSince) => text + typedSince);
+      setError(message);
+    });
+  }
+  return (
+    <View style={styles.adder}>
+      <Row gap={14}>
+        <Icon name="plus" tone="link" />
+        {/* Leaving the field adds what is in it, so that typing is never lost. */}
+        <BareInput
+          label={label}
+          placeholder={label}
+          value={text}
+          onChangeText={setText}
+          onEnter={add}
+          onBlur={add}
+          style={styles.input}
+        />
+        {text.trim() !== '' && <TextLink onPress={add}>Add</TextLink>}
+      </Row>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  adder: { paddingLeft: 15, paddingRight: 8, paddingVertical: 4 },
+  input: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { themedStyles, useColors } from '@/theme';
+import { Text } from './Text';
+
+const GROUNDS = {
+  onSelected: 'selected',
+  success: 'successTint',
+  warning: 'warningTint',
+  errorText: 'errorTint',
+  muted: 'chip',
+};
+
+/** A word that marks an exception, such as "At risk". */
+export function Badge({ text, tone = 'onSelected' }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, { backgroundColor: useColors()[GROUNDS[tone]] }]}>
+      <Text variant="small" tone={tone}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function CountBadge({ count, ground = 'primary', style }) {
+  const styles = useStyles();
+  const backgroundColor = useColors()[ground];
+  if (count === 0) return null;
+  return (
+    <View aria-hidden style={[styles.count, { backgroundColor }, style]}>
+      <Text variant="small" tone="onPrimary">
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  badge: { borderRadius: 10, paddingHorizontal: 8, paddingVertical: 2 },
+  count: {
+    minWidth: 18,
+    minHeight: 18,
+    borderRadius: 9,
+    paddingHorizontal: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

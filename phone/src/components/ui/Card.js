@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { radius, themedStyles } from '@/theme';
+
+export function Card({ padded = true, style, ...props }) {
+  const styles = useStyles();
+  return <View style={[styles.card, padded && styles.padded, style]} {...props} />;
+}
+
+/** One row's part of a card, for lists that draw their rows one by one. */
+export function CardRow({ first, last, ...props }) {
+  const styles = useStyles();
+  return <View style={[styles.row, first && styles.first, last && styles.last]} {...props} />;
+}
+
+/** The `first` and `last` of a CardRow at `index` of `items`. */
+export const edgesOf = (index, items) => ({ first: index === 0, last: index === items.length - 1 });
+
+const useStyles = themedStyles((colors) => {
+  const surface = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    overflow: 'hidden',
+  };
+  return {
+    card: { ...surface, borderRadius: radius.card },
+    padded: { padding: 16, gap: 12 },
+    row: { ...surface, borderTopWidth: 0 },
+    first: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    },
+    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  };
+});

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { themedStyles, TOUCH_SIZE, useColors } from '@/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** A tick box, round unless `square`. Without `onPress` it only shows the state. */
+export function CheckCircle({
+  checked,
+  tone = 'muted',
+  checkedTone = 'success',
+  square = false,
+  label,
+  onPress,
+}) {
+  const styles = useStyles();
+  const color = useColors()[checked ? checkedTone : tone];
+  const mark = (
+    <View
+      style={[
+        styles.mark,
+        square && styles.square,
+        { borderColor: color },
+        checked && { backgroundColor: color },
+      ]}
+    >
+      {checked && <Icon name="check" tone="card" size={16} />}
+    </View>
+  );
+  if (!onPress)
+    return (
+      <View style={styles.target}>
+        {checked ? mark : <View style={[styles.dot, { backgroundColor: color }]} />}
+      </View>
+    );
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      label={label}
+      onPress={onPress}
+      style={styles.target}
+    >
+      {mark}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  target: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    borderRadius: TOUCH_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  mark: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  square: { borderRadius: 5 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+}));

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { Text } from './Text';
+
+export function FieldError({ message }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" variant="meta" tone="errorText" style={styles.error}>
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ error: { paddingVertical: 4 } });

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Fill } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A 56-point row of a menu or list. `before` replaces the icon, and `after` ends the row. */
+export function ListItem({
+  title,
+  detail,
+  detailTone,
+  icon,
+  before,
+  after,
+  tone,
+  onPress,
+  ...props
+}) {
+  const content = (
+    <>
+      {before ?? (icon && <Icon name={icon} tone={tone} />)}
+      <Fill>
+        <Text variant="row" tone={tone} numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="meta" tone={detailTone}>
+            {detail}
+          </Text>
+        ) : null}
+      </Fill>
+      {after}
+    </>
+  );
+  if (!onPress) return <View style={styles.item}>{content}</View>;
+  return (
+    <Touchable style={styles.item} onPress={onPress} {...props}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    minHeight: 56,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+});

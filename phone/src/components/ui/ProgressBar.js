@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { themedStyles, useColors } from '@/theme';
+
+export function ProgressBar({ label, value, max, tone = 'primary' }) {
+  const styles = useStyles();
+  const backgroundColor = useColors()[tone];
+  const percent = max > 0 ? Math.min(100, (100 * value) / max) : 0;
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { height: 6, borderRadius: 3, backgroundColor: colors.track, overflow: 'hidden' },
+  bar: { height: 6, borderRadius: 3 },
+}));

@@ -1,0 +1,42 @@
+import { moved } from '@startup-workspace/domain';
+import { lazy, Suspense } from 'react';
+import { View } from 'react-native';
+import { TOUCH_SIZE } from '@/theme';
+
+const DragList = lazy(async () => ({ default: (await import('./animated')).DragList }));
+
+/**
+ * A list of `{ id, title }` items that can be dragged if there is an `onReorder(ids)`.
+ * `renderItem(item, index, handle)` places the handle.
+ */
+export function Reorderable({ items, gap = 0, renderItem, onReorder }) {
+  const still = (
+    <View style={{ gap }}>
+      {items.map((item, index) => (
+        <View key={item.id}>
+          {renderItem(item, index, onReorder && <View style={{ width: TOUCH_SIZE }} />)}
+        </View>
+      ))}
+    </View>
+  );
+  if (!onReorder) return still;
+  return (
+    <Suspense fallback={still}>
+      <DragList items={items} gap={gap} renderItem={renderItem} onReorder={onReorder} />
+    </Suspense>
+  );
+}
+
+/** The menu items that do what a drag does. */
+export const moveItems = (ids, index, onReorder) => [
+  index > 0 && {
+    title: 'Move up',
+    icon: 'arrow-up',
+    onPress: () => onReorder(moved(ids, index, -1)),
+  },
+  index < ids.length - 1 && {
+    title: 'Move down',
+    icon: 'arrow-down',
+    onPress: () => onReorder(moved(ids, index, 1)),
+  },
+];

@@ -1,0 +1,39 @@
+import { radius, themedStyles } from '@/theme';
+import { BareInput } from './BareInput';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+export function SearchField({ label, value, onChangeText, ...props }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.field}>
+      <Icon name="magnify" />
+      <BareInput
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+        {...props}
+      />
+      {value !== '' && (
+        <IconButton icon="close" label="Clear search" onPress={() => onChangeText('')} />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: {
+    paddingLeft: 12,
+    borderRadius: radius.search,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  input: { flex: 1, minWidth: 0 },
+}));

@@ -1,0 +1,92 @@
+// One bottom sheet at a time. Opening another replaces it, since iOS cannot stack two modals.
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { COLUMN_WIDTH, PAGE_PADDING, radius, themedStyles } from '@/theme';
+import { IconButton } from './IconButton';
+import { Fill, Row } from './Row';
+import { Text } from './Text';
+
+const useSheet = create(() => ({ content: null, count: 0 }));
+
+export const openSheet = (content) =>
+  useSheet.setState(({ count }) => ({ content, count: count + 1 }));
+
+export const closeSheet = () => useSheet.setState({ content: null });
+
+export const isSheetOpen = () => useSheet.getState().content !== null;
+
+/** Draws the open sheet. It sits inside the providers that sheets need. */
+export function SheetHost() {
+  const { content, count } = useSheet();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useEffect(() => closeSheet, []);
+  if (!content) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={closeSheet}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.screen, { paddingTop: insets.top + 24 }]}
+      >
+        <View key={count} style={[styles.sheet, { paddingBottom: insets.bottom + 8 }]}>
+          {content}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.scrim} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A sheet's title and scrolling body. `padded` suits a form; rows bring their own padding. */
+export function Sheet({ title, detail, padded = false, onClose = closeSheet, footer, children }) {
+  const styles = useStyles();
+  return (
+    <>
+      <Row style={styles.header}>
+        <Fill>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="meta" numberOfLines={3}>
+              {detail}
+            </Text>
+          ) : null}
+        </Fill>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padded && styles.padded}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.padded}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { paddingLeft: PAGE_PADDING, paddingRight: 8, paddingTop: 12, paddingBottom: 4 },
+  padded: { padding: PAGE_PADDING, paddingTop: 8, gap: 12 },
+}));

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { COLUMN_WIDTH, PAGE_PADDING, radius, themedStyles } from '@/theme';
+import { Row } from './Row';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+const SHOWN_MS = 8000;
+const ABOVE_CAPTURE_BUTTON = 140;
+
+const useToast = create(() => ({ toast: null }));
+
+/** A passing message. Each of `actions` is `{ text, onPress }`. */
+export const showToast = (message, actions = []) =>
+  useToast.setState({ toast: { message, actions } });
+
+export const hideToast = () => useToast.setState({ toast: null });
+
+export function ToastHost() {
+  const toast = useToast((state) => state.toast);
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + ABOVE_CAPTURE_BUTTON;
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function choose({ onPress }) {
+    hideToast();
+    onPress();
+  }
+
+  return (
+    <View role="status" pointerEvents="box-none" style={[styles.place, { bottom }]}>
+      {toast && (
+        <Row wrap={toast.actions.length > 1} gap={0} style={styles.toast}>
+          <Text
+            variant="label"
+            tone="onInverse"
+            numberOfLines={3}
+            style={[styles.message, toast.actions.length > 1 && styles.ownLine]}
+          >
+            {toast.message}
+          </Text>
+          {toast.actions.map((action) => (
+            <TextLink key={action.text} tone="inverseLink" onPress={() => choose(action)}>
+              {action.text}
+            </TextLink>
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: { position: 'absolute', left: PAGE_PADDING, right: PAGE_PADDING, alignItems: 'center' },
+  toast: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - 2 * PAGE_PADDING,
+    paddingLeft: 16,
+    paddingRight: 8,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverse,
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: 14, fontWeight: '400' },
+  ownLine: { flexBasis: '100%', paddingBottom: 0 },
+}));

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useCan } from '@/sync/hooks';
+import { MilestoneBar, progressWords } from '../roadmap/MilestoneStanding';
+import { IconButton } from '../ui/IconButton';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
+
+export const startTask = (params = {}) => router.push({ pathname: '/new-task', params });
+
+export function GroupHeader({ title, count, milestone, preset }) {
+  const canEdit = useCan('work.edit');
+  return (
+    <View style={styles.header}>
+      <SectionHeader title={title} count={milestone ? undefined : count}>
+        {milestone?.total > 0 && <Text variant="meta">{`${progressWords(milestone)} done`}</Text>}
+        {canEdit && preset && (
+          <View style={styles.add}>
+            <IconButton
+              icon="plus"
+              tone="link"
+              label={`Add a task to ${title}`}
+              onPress={() => startTask(preset)}
+            />
+          </View>
+        )}
+      </SectionHeader>
+      {milestone?.total > 0 && (
+        <View style={styles.bar}>
+          <MilestoneBar milestone={milestone} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 4 },
+  add: { marginHorizontal: -8 },
+  bar: { marginTop: -4, marginBottom: 8 },
+});

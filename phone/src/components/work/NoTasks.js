@@ -1,0 +1,38 @@
+import { useCan, useIsWhole } from '@/sync/hooks';
+import { Button } from '../ui/Button';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { startTask } from './GroupHeader';
+import { useFilterChoices } from './useFilterChoices';
+
+/** An empty result names each filter that could be the cause. */
+export function NoTasks({ hasTasks, query, filters, onClearQuery, onFilters }) {
+  const canEdit = useCan('work.edit');
+  const isWhole = useIsWhole();
+  const active = useFilterChoices(filters).filter(({ text }) => text);
+  if (!isWhole) return <Loading text="Loading your tasks…" />;
+  if (!hasTasks) {
+    return (
+      <EmptyState
+        icon="checkbox-marked-circle-outline"
+        title="No tasks yet"
+        text="Tasks you add or capture are listed here, by milestone."
+      >
+        {canEdit && <Button onPress={() => startTask()}>Add a task</Button>}
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon="filter-outline" title="No task matches">
+      {query !== '' && (
+        <Button mode="outlined" onPress={onClearQuery}>
+          Clear the search
+        </Button>
+      )}
+      {active.map(({ key, name, text }) => (
+        <Button key={key} mode="outlined" onPress={() => onFilters({ ...filters, [key]: null })}>
+          {`Clear ${name.toLowerCase()}: ${text}`}
+        </Button>
+      ))}
+    </EmptyState>
+  );
+}

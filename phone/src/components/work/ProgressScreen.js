@@ -1,0 +1,116 @@
+import { dateText, numberText, projectProgress } from '@startup-workspace/domain';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useCalendar } from '@/device/clock';
+import { useIsWhole, useTable } from '@/sync/hooks';
+import { Header } from '../layout/Header';
+import { Page } from '../layout/Page';
+import { useMemberOptions } from '../tasks/fieldMenus';
+import { Card } from '../ui/Card';
+import { Loading } from '../ui/EmptyState';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Fill, Row } from '../ui/Row';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
+import { Touchable } from '../ui/Touchable';
+import { OPEN_TASKS, useWorkView } from './useWorkView';
+
+/** Bars to one scale. Each of `rows` is `{ title, count, filters }`, and opens its tasks. */
+function Bars({ title, rows, unit, tone, onOpen }) {
+  const max = Math.max(...rows.map(({ count }) => count));
+  return (
+    <View>
+      <SectionHeader title={title} />
+      <Card padded={false} style={styles.bars}>
+        {rows.map((row, index) => (
+          <Touchable
+            key={index}
+            label={`${row.title}: ${row.count} ${unit}`}
+            onPress={() => onOpen(row.filters)}
+            style={styles.bar}
+          >
+            <Text variant="meta" tone="text" numberOfLines={2} style={styles.name}>
+              {row.title}
+            </Text>
+            <Fill aria-hidden>
+              <ProgressBar value={row.count} max={max} tone={tone} />
+            </Fill>
+            <Text variant="label" style={styles.count}>
+              {numberText(row.count)}
+            </Text>
+          </Touchable>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+export function ProgressScreen() {
+  const { today } = useCalendar();
+  const isWhole = useIsWhole();
+  const [, changeWork] = useWorkView();
+  const people = [...useMemberOptions(), { value: 'none', title: 'Unassigned' }];
+  const { open, done, overdue, weeks, openByAssignee } = projectProgress(
+    useTable('task').all(),
+    today,
+  );
+  function show(filters) {
+    changeWork({ filters, showsInbox: false });
+    router.dismissTo('/work');
+  }
+  const weekRows = [...weeks].reverse().map(({ start, done: count }, index) => ({
+    title: ['This week', 'Last week'][index] ?? `Week of ${dateText(start, today)}`,
+    count,
+    filters: { status: 'done', doneInWeek: start },
+  }));
+  const peopleRows = people.map(({ value, title }) => ({
+    title,
+    count: openByAssignee.get(value) ?? 0,
+    filters: { ...OPEN_TASKS, assignee: value },
+  }));
+  return (
+    <Page header={<Header title="Progress" />}>
+      {!isWhole && <Loading text="Still loading tasks, so these figures may grow…" />}
+      <Row>
+        <Tile
+          icon="circle-outline"
+          figure={numberText(open)}
+          caption="Open"
+          onPress={() => show(OPEN_TASKS)}
+        />
+        <Tile
+          icon="check-circle-outline"
+          tone="success"
+          figure={numberText(done)}
+          caption="Done"
+          onPress={() => show({ status: 'done' })}
+        />
+        <Tile
+          icon="clock-alert-outline"
+          tone="error"
+          figure={numberText(overdue)}
+          caption="Overdue"
+          onPress={() => show({ ...OPEN_TASKS, due: 'overdue' })}
+        />
+      </Row>
+      <View>
+        <Bars title="Completed per week" rows={weekRows} unit="done" tone="success" onOpen={show} />
+        <Bars title="Open work per person" rows={peopleRows} unit="open" onOpen={show} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { paddingVertical: 4 },
+  bar: {
+    minHeight: 44,
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  name: { width: '34%' },
+  count: { minWidth: 28, textAlign: 'right' },
+});

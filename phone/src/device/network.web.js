@@ -1,0 +1,2 @@
+/** react-query already listens to the browser's online and offline events. */
+export const watchNetwork = () => {};

@@ -1,0 +1,43 @@
+// Local notifications only. The app never asks for a push token.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const CHANNEL = 'reminders';
+
+export const REMINDER_LIMITATION = null;
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Asks if it has to. Answers whether notifications may be shown. */
+export async function allowNotifications() {
+  // Android 13 shows its prompt only once a channel exists.
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: 'Reminders',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/** Shows a notification every day at `hour`. Scheduling an `id` again replaces it. */
+export const scheduleDaily = (id, hour, content) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content,
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DAILY,
+      hour,
+      minute: 0,
+      channelId: CHANNEL,
+    },
+  });
+
+export const cancelNotification = (id) => Notifications.cancelScheduledNotificationAsync(id);

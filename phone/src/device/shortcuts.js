@@ -1,0 +1,2 @@
+/** Phones have no keyboard shortcuts. */
+export const onShortcut = () => undefined;

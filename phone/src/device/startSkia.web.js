@@ -1,0 +1,3 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+
+export const startSkia = () => LoadSkiaWeb({ locateFile: (file) => `/${file}` });

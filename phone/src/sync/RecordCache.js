@@ -1,0 +1,190 @@
+// The server's records on the device. They are spread over many chunks, because Android reads at
+// most 2 MB a row and because a change should rewrite little. `first` chunks hold what Today needs.
+//
+// The index names each chunk's revision and is written last. Browser tabs share the storage, so a
+// tab reads the chunks that another has rewritten before it writes any itself.
+import { neededFirst } from './neededFirst.js';
+import { byType, pairsOf } from './Replica.js';
+
+const BUCKETS = { first: 32, rest: 256 };
+const CHUNKS_PER_READ = 48;
+const FEW_RECORDS = 600;
+const EMPTY_INDEX = { generation: null, cursor: null, complete: false, size: 0, chunks: {} };
+
+function chunkName(tier, id) {
+  let hash = 0;
+  for (let i = 0; i < id.length; i += 4) hash = (hash * 31 + id.charCodeAt(i)) % 65_521;
+  return `${tier}${hash % BUCKETS[tier]}`;
+}
+
+const positionOf = (cursor) => (cursor ? Number(cursor.split('.')[1]) : -1);
+
+export class RecordCache {
+  #shelf;
+  #replica;
+  #today;
+  #newId;
+  #index = EMPTY_INDEX;
+  #storedGeneration = null;
+  #read = {};
+  #members = new Map();
+  #homes = new Map();
+  #dirty = new Set();
+  #hasNews = false;
+
+  constructor({ shelf, replica, today, newId }) {
+    this.#shelf = shelf;
+    this.#replica = replica;
+    this.#today = today;
+    this.#newId = newId;
+  }
+
+  get cursor() {
+    return this.#index.cursor;
+  }
+
+  /** Whether the feed has been followed to its end at least once. */
+  get isComplete() {
+    return this.#index.complete;
+  }
+
+  #place(type, id, name) {
+    const key = `${type}/${id}`;
+    const previous = this.#homes.get(key);
+    if (previous === name) return;
+    if (previous) {
+      this.#members.get(previous).delete(key);
+      this.#dirty.add(previous).add(name);
+    }
+    if (!this.#members.has(name)) this.#members.set(name, new Map());
+    this.#members.get(name).set(key, [type, id]);
+    this.#homes.set(key, name);
+  }
+
+  #forget() {
+    this.#read = {};
+    for (const collection of [this.#members, this.#homes, this.#dirty]) collection.clear();
+  }
+
+  async #readChunks(index, names) {
+    const chunks = [];
+    // In slices, so that the screen can answer a tap between two.
+    for (let start = 0; start < names.length; start += CHUNKS_PER_READ) {
+      const keys = names
+        .slice(start, start + CHUNKS_PER_READ)
+        .map((name) => `${index.generation}/${name}`);
+      chunks.push(...(await this.#shelf.getMany(keys)).map(pairsOf));
+    }
+    return chunks;
+  }
+
+  async #load(firstOnly) {
+    const index = (await this.#shelf.get('index')) ?? EMPTY_INDEX;
+    const replacing = index.generation !== this.#storedGeneration;
+    const unread = Object.keys(index.chunks).filter(
+      (name) => replacing || index.chunks[name] !== this.#read[name],
+    );
+    const names =
+      firstOnly && index.size > FEW_RECORDS
+        ? unread.filter((name) => name.startsWith('first'))
+        : unread;
+    const chunks = await this.#readChunks(index, names);
+
+    if (replacing) this.#forget();
+    this.#replica.receive(chunks.flat(), { replacing });
+    names.forEach((name, i) => {
+      this.#read[name] = index.chunks[name];
+      for (const [type, { id }] of chunks[i]) this.#place(type, id, name);
+    });
+    this.#storedGeneration = index.generation;
+    if (replacing) this.#index = index;
+    else if (index.generation === this.#index.generation) this.#advance(index);
+    return names.length === unread.length;
+  }
+
+  /** Reads what is stored and not yet in memory. Answers false if `firstOnly` left some unread. */
+  async load({ firstOnly = false } = {}) {
+    try {
+      return await this.#load(firstOnly);
+    } catch {
+      // Everything here can be fetched again, so a cache that cannot be read is started anew.
+      await this.clear();
+      return true;
+    }
+  }
+
+  #advance({ cursor, complete }) {
+    const isAhead = positionOf(cursor) > positionOf(this.cursor);
+    if (!isAhead && (this.isComplete || !complete)) return false;
+    this.#index = {
+      ...this.#index,
+      cursor: isAhead ? cursor : this.cursor,
+      complete: this.isComplete || complete,
+    };
+    return true;
+  }
+
+  #file(pairs, { rewrite }) {
+    const isFirst = neededFirst(this.#replica.view, this.#today());
+    for (const [type, record] of pairs) {
+      const name = chunkName(isFirst(type, record) ? 'first' : 'rest', record.id);
+      if (rewrite) this.#dirty.add(name);
+      this.#place(type, record.id, name);
+    }
+  }
+
+  /** Moves records between the tiers as their days come and go. */
+  refile() {
+    this.#file(this.#replica.serverRecords(), { rewrite: false });
+  }
+
+  /** Takes a page of the feed into memory. With `replacing`, it is all that the scope holds. */
+  take({ records, cursor, more }, { replacing = false } = {}) {
+    if (replacing) this.#forget();
+    if (replacing || !this.#index.generation)
+      this.#index = { ...EMPTY_INDEX, generation: this.#newId() };
+    const news = this.#replica.receive(pairsOf(records), { replacing });
+    const plannedTasks = news
+      .filter(([type]) => type === 'planItem')
+      .map(([, { taskId }]) => ['task', this.#replica.serverRecord('task', taskId)])
+      .filter(([, task]) => task);
+    this.#file(news, { rewrite: true });
+    this.#file(plannedTasks, { rewrite: false });
+    this.#hasNews = this.#advance({ cursor, complete: !more }) || this.#hasNews;
+  }
+
+  /** Stores what changed in memory. Answers whether there was anything. */
+  async save() {
+    if (this.#dirty.size === 0 && !this.#hasNews) return false;
+    const { generation } = this.#index;
+    const revision = this.#newId().slice(0, 8);
+    const chunks = { ...this.#read };
+    const entries = [...this.#dirty].map((name) => {
+      chunks[name] = revision;
+      const members = [...this.#members.get(name).values()];
+      const pairs = members.map(([type, id]) => [type, this.#replica.serverRecord(type, id)]);
+      return [`${generation}/${name}`, byType(pairs)];
+    });
+    await this.#shelf.setMany([
+      ...entries,
+      ['index', { ...this.#index, size: this.#homes.size, chunks }],
+    ]);
+
+    const replaced = this.#storedGeneration;
+    this.#storedGeneration = generation;
+    this.#read = chunks;
+    this.#dirty.clear();
+    this.#hasNews = false;
+    if (replaced && replaced !== generation) await this.#shelf.within(replaced).clear();
+    return true;
+  }
+
+  async clear() {
+    await this.#shelf.clear();
+    this.#forget();
+    this.#index = EMPTY_INDEX;
+    this.#storedGeneration = null;
+    this.#hasNews = false;
+    this.#replica.receive([], { replacing: true });
+  }
+}

@@ -1,0 +1,128 @@
+import { isLive } from '@startup-workspace/domain';
+import isEqual from 'fast-deep-equal';
+
+const NONE = new Map();
+const fieldKeys = new Map();
+
+/** The index key for a field. Indexes are known by their key function, so there is one per field. */
+export function byField(field) {
+  if (!fieldKeys.has(field)) fieldKeys.set(field, (record) => (field ? record[field] : true));
+  return fieldKeys.get(field);
+}
+
+function entry(map, key, create = () => new Map()) {
+  if (!map.has(key)) map.set(key, create());
+  return map.get(key);
+}
+
+function addTo(groups, keyOf, record) {
+  const key = isLive(record) ? keyOf(record) : null;
+  if (key != null) entry(groups, key).set(record.id, record);
+}
+
+function removeFrom(groups, keyOf, record) {
+  const key = isLive(record) ? keyOf(record) : null;
+  const group = groups.get(key);
+  if (group?.delete(record.id) && group.size === 0) groups.delete(key);
+}
+
+/**
+ * The records that screens show, with indexes that follow each change, so that the cost of a change
+ * does not grow with the project. Changes are staged by `set`, then published or discarded together.
+ * It is also the reader that the write rules run against on the phone.
+ */
+export class RecordView {
+  #records = new Map();
+  #indexes = new Map();
+  #tables = new Map();
+  #staged = new Map();
+  #listeners = new Set();
+
+  get(type, id) {
+    return this.#records.get(type)?.get(id);
+  }
+
+  where(type, field, value) {
+    return [...this.#group(type, byField(field), field ? value : true).values()];
+  }
+
+  lastOrder(type, field, value) {
+    return this.where(type, field, value).reduce(
+      (last, { order }) => Math.max(last ?? 0, order),
+      null,
+    );
+  }
+
+  count(type) {
+    return this.#group(type, byField(), true).size;
+  }
+
+  takenElsewhere() {
+    return false;
+  }
+
+  #groups(type, keyOf) {
+    return entry(entry(this.#indexes, type), keyOf, () => {
+      const groups = new Map();
+      for (const record of entry(this.#records, type).values()) addTo(groups, keyOf, record);
+      return groups;
+    });
+  }
+
+  #group(type, keyOf, key) {
+    return this.#groups(type, keyOf).get(key) ?? NONE;
+  }
+
+  /** A type's records, for reading. The object is replaced when they change, so React can compare it. */
+  table(type) {
+    return entry(this.#tables, type, () => ({
+      get: (id) => (isLive(this.get(type, id)) ? this.get(type, id) : undefined),
+      all: () => this.where(type),
+      withDeleted: () => [...entry(this.#records, type).values()],
+      where: (field, value) => this.where(type, field, value),
+      /** Live records by the key that `keyOf` gives them; a null key leaves a record out. */
+      groups: (keyOf) => this.#groups(type, keyOf),
+      group: (keyOf, key) => [...this.#group(type, keyOf, key).values()],
+    }));
+  }
+
+  #put(type, id, record) {
+    const previous = this.get(type, id);
+    if (record) entry(this.#records, type).set(id, record);
+    else this.#records.get(type)?.delete(id);
+    for (const [keyOf, groups] of this.#indexes.get(type) ?? NONE) {
+      removeFrom(groups, keyOf, previous);
+      addTo(groups, keyOf, record);
+    }
+  }
+
+  set(type, id, record) {
+    const staged = entry(this.#staged, type);
+    if (!staged.has(id)) staged.set(id, this.get(type, id));
+    this.#put(type, id, record);
+  }
+
+  discard() {
+    for (const [type, staged] of this.#staged) {
+      for (const [id, before] of staged) this.#put(type, id, before);
+    }
+    this.#staged.clear();
+  }
+
+  publish() {
+    for (const [type, staged] of this.#staged) {
+      for (const [id, before] of staged) {
+        // An equal record keeps its identity, so that its row is not drawn again.
+        if (isEqual(before, this.get(type, id))) this.#put(type, id, before);
+        else this.#tables.delete(type);
+      }
+    }
+    this.#staged.clear();
+    for (const listener of [...this.#listeners]) listener();
+  }
+
+  subscribe = (listener) => {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  };
+}

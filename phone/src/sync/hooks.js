@@ -1,0 +1,69 @@
+// How screens read the open project and the account.
+import { can, isLive } from '@startup-workspace/domain';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+/** The signed-in user's `{ engine, client, syncing, preferences }`. */
+export const ActiveContext = createContext(null);
+/** The open project's ScopeSync. */
+export const ProjectContext = createContext(null);
+
+export const useActive = () => use(ActiveContext);
+
+export const useProjectScope = () => use(ProjectContext);
+
+export const useUserId = () => useActive().engine.user.id;
+
+export const useSyncStatus = (select) => useStore(useActive().engine.status, select);
+
+const never = () => () => {};
+
+/** A screen that is out of sight does no work on a change. It catches up when it is shown again. */
+function useTableOf({ view }, type) {
+  const subscribe = useIsFocused() ? view.subscribe : never;
+  return useSyncExternalStore(subscribe, () => view.table(type));
+}
+
+function useRecordOf({ view }, type, id) {
+  return useSyncExternalStore(view.subscribe, () => view.get(type, id));
+}
+
+export const useTable = (type) => useTableOf(useProjectScope(), type);
+
+export const useAccountTable = (type) => useTableOf(useActive().engine.account, type);
+
+/** One record, deleted or not. Only a change to that record draws the caller again. */
+export const useAnyRecord = (type, id) => useRecordOf(useProjectScope(), type, id);
+
+export function useRecord(type, id) {
+  const record = useAnyRecord(type, id);
+  return isLive(record) ? record : undefined;
+}
+
+/** A number or string worked out from the project. Only a new result draws the caller again. */
+export function useProjectValue(select) {
+  const { view } = useProjectScope();
+  return useSyncExternalStore(view.subscribe, () => select(view));
+}
+
+export const useProject = () => useRecord('project', useProjectScope().id);
+
+/** Whether all of the project is here, not just what Today needs. */
+export const useIsWhole = () => useStore(useProjectScope().state, (state) => state.whole);
+
+export function useProfile() {
+  const { engine } = useActive();
+  return useRecordOf(engine.account, 'profile', engine.user.id) ?? engine.user;
+}
+
+export const useRole = () => useRecord('membership', useUserId())?.role;
+
+export const useCan = (permission) => can(useRole(), permission);
+
+/** Like useState, but remembered on this device for this user. `fallback` must keep its identity. */
+export function usePreference(key, fallback) {
+  const { preferences } = useActive();
+  const value = useStore(preferences.store, (state) => state[key]);
+  return [value ?? fallback, (next) => preferences.set({ [key]: next })];
+}

@@ -1,0 +1,19 @@
+import { showToast } from '@/components/ui/toast';
+
+/** Runs a promise from a tap that has no form, so that a failure is shown and never swallowed. */
+export const reporting = (promise) => promise.catch((error) => showToast(error.message));
+
+export const undoAction = (scope, undo) =>
+  undo.length > 0 ? [{ text: 'Undo', onPress: () => reporting(scope.write(undo)) }] : [];
+
+/** Writes, then confirms with `message` and Undo. `offers()` may add actions that follow from it. */
+export async function writeWithUndo(scope, writes, message, offers = () => []) {
+  const undo = await scope.write(writes);
+  if (message) showToast(message, [...offers(), ...undoAction(scope, undo)]);
+}
+
+/** `writeWithUndo` for a tap. */
+export const perform = (...args) => reporting(writeWithUndo(...args));
+
+export const quoted = (text) =>
+  `“${text.length > 40 ? `${[...text].slice(0, 39).join('').trimEnd()}…` : text}”`;

@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { darkColors, lightColors } from './tokens';
+
+export * from './tokens';
+
+const COLORS = { light: lightColors, dark: darkColors };
+
+/** `light` or `dark`. A context, so that a long list does not add a system listener per row. */
+export const SchemeContext = createContext('light');
+
+export const useColors = () => COLORS[use(SchemeContext)];
+
+/** Makes a hook that answers a style sheet in the current colours. */
+export function themedStyles(build) {
+  const sheets = {};
+  const sheetFor = (scheme) => (sheets[scheme] ??= StyleSheet.create(build(COLORS[scheme])));
+  return function useStyles() {
+    return sheetFor(use(SchemeContext));
+  };
+}

@@ -1,0 +1,68 @@
+import { copyFileSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { EXPO_ENV, inRoot, run, step, tool } from './shell.js';
+import { filesUnder, stampOf } from './stamps.js';
+
+const INPUTS = [
+  'package-lock.json',
+  'scripts/buildWeb.js',
+  'domain/src',
+  ...['app', 'src', 'public', 'app.json', 'babel.config.cjs', 'metro.config.cjs'].map(
+    (name) => `phone/${name}`,
+  ),
+];
+
+/**
+ * The service worker holds every file of one build, and answers each page address with the app.
+ * A new one waits until the last tab of the old build has closed, so no page mixes two builds.
+ */
+async function addServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,json,svg,png,ttf,wasm}'],
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 12_000_000,
+    swDest: `${folder}/service-worker.js`,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
+
+function precompress(folder) {
+  const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } };
+  const files = filesUnder(folder).filter((file) => /\.(js|ttf|wasm)$/.test(file));
+  return Promise.all(
+    files.map(async (file) => {
+      const bytes = readFileSync(file);
+      writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+      writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, brotliOptions));
+    }),
+  );
+}
+
+export async function ensureWebBuilt() {
+  const stamp = stampOf('server/web/.built', INPUTS);
+  if (stamp.isFresh) return;
+  step('Building the web app. The first time takes a minute or two.');
+  const draft = inRoot('phone/.expo/web-build');
+  await run(...tool('expo/bin/cli', 'export', '--platform', 'web', '--output-dir', draft), {
+    cwd: inRoot('phone'),
+    env: EXPO_ENV,
+  });
+  copyFileSync(
+    inRoot('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'),
+    `${draft}/canvaskit.wasm`,
+  );
+  await addServiceWorker(draft);
+  await precompress(draft);
+
+  rmSync(inRoot('server/web'), { recursive: true, force: true });
+  renameSync(draft, inRoot('server/web'));
+  stamp.write();
+}

@@ -1,0 +1,9 @@
+import { ensureWebBuilt } from './buildWeb.js';
+import { ensureInstalled } from './install.js';
+import { step } from './shell.js';
+
+await ensureInstalled();
+await ensureWebBuilt();
+step('Starting the server');
+process.argv.splice(2, Infinity, 'serve');
+await import('../server/src/cli.js');

@@ -1,0 +1,112 @@
+// The records that the rules in `domain` need for a day. Each query may bring a few more than the
+// rule will use, so that the rule itself is not repeated in SQL.
+import {
+  ACTIVITY_WINDOW_DAYS,
+  addDays,
+  FOLLOW_UP_STATUSES,
+  FOLLOW_UP_WINDOW_DAYS,
+  followUpHorizon,
+  TASK_STATUSES,
+  TASK_WINDOW_DAYS,
+  UNTOUCHED_DAYS,
+  windowStart,
+} from '@startup-workspace/domain';
+import { inStatements, liveRecords, liveRows } from './records.js';
+
+const OPEN_STATUSES = TASK_STATUSES.filter((status) => status !== 'done');
+
+export const uniqueById = (...lists) => [
+  ...new Map(lists.flat().map((item) => [item.id, item])).values(),
+];
+
+export const anyTask = (db, projectId, narrow = (query) => query) =>
+  liveRecords(db, 'task', projectId, (query) => narrow(query).where('kind', '=', 'task').limit(1));
+
+export const anyFollowUp = (db, projectId) =>
+  liveRecords(db, 'followUp', projectId, (query) => query.limit(1));
+
+/** What the score needs for every day from `firstDay` to `lastDay`. */
+export async function scoreFacts(db, projectId, firstDay, lastDay = firstDay) {
+  const live = (type, narrow) => liveRecords(db, type, projectId, narrow);
+  const milestones = await live('milestone');
+  // Naming every status lets the index on status and date serve the range.
+  const tasks = await live('task', (query) =>
+    query
+      .where('status', 'in', TASK_STATUSES)
+      .where('dueDate', '>=', windowStart(firstDay, TASK_WINDOW_DAYS))
+      .where('dueDate', '<=', lastDay),
+  );
+  const followUps = await live('followUp', (query) =>
+    query
+      .where('status', 'in', FOLLOW_UP_STATUSES)
+      .where('dueAt', '>=', addDays(firstDay, -FOLLOW_UP_WINDOW_DAYS))
+      .where('dueAt', '<', followUpHorizon(lastDay)),
+  );
+  const activeSpans = await live('activeSpan', (query) =>
+    query.where('id', '>=', addDays(firstDay, -ACTIVITY_WINDOW_DAYS)),
+  );
+  const hasWork =
+    (await anyTask(db, projectId)).length > 0 || (await anyFollowUp(db, projectId)).length > 0;
+  return { milestones, tasks, followUps, activeSpans, hasWork };
+}
+
+export async function recordsById(db, type, projectId, ids) {
+  const found = [];
+  for (const some of inStatements([...new Set(ids)])) {
+    found.push(
+      ...(await liveRecords(db, type, projectId, (query) => query.where('id', 'in', some))),
+    );
+  }
+  return found;
+}
+
+/** What one user's Today needs. Finished work is left out. */
+export async function todayFacts(db, projectId, userId, today) {
+  const live = (type, narrow) => liveRecords(db, type, projectId, narrow);
+  const planItems = await live('planItem', (query) =>
+    query
+      .where('userId', '=', userId)
+      .where(({ exists, selectFrom }) =>
+        exists(
+          selectFrom('task')
+            .select('task.id')
+            .whereRef('task.id', '=', 'planItem.taskId')
+            .whereRef('task.scopeId', '=', 'planItem.scopeId')
+            .where('task.status', '!=', 'done'),
+        ),
+      ),
+  );
+  const due = await live('task', (query) =>
+    query.where('status', 'in', OPEN_STATUSES).where('dueDate', '<=', today),
+  );
+  const plannedIds = planItems.filter(({ date }) => date <= today).map(({ taskId }) => taskId);
+  const tasks = uniqueById(due, await recordsById(db, 'task', projectId, plannedIds));
+  const followUps = await live('followUp', (query) =>
+    query.where('status', '=', 'open').where('dueAt', '<', followUpHorizon(today)),
+  );
+  const members = await liveRows(db, 'membership', projectId).select('id').execute();
+  return { userId, memberIds: new Set(members.map(({ id }) => id)), planItems, tasks, followUps };
+}
+
+/** What recommendations need beyond `todayFacts`. `spare` is how many of them may be dismissed. */
+export async function recommendationFacts(db, projectId, { followUps }, today, spare) {
+  const milestones = await liveRecords(db, 'milestone', projectId);
+  const linkedTasks = [];
+  for (const { id } of milestones.filter(({ status }) => status === 'planned')) {
+    linkedTasks.push(
+      ...(await anyTask(db, projectId, (query) => query.where('milestoneId', '=', id))),
+    );
+  }
+  const lastTouch = (eb) => eb.fn.coalesce('lastInteractionAt', 'createdAt');
+  const quiet = await liveRecords(db, 'contact', projectId, (query) =>
+    query
+      .where(lastTouch, '<', addDays(today, 2 - UNTOUCHED_DAYS))
+      .orderBy(lastTouch)
+      .orderBy('createdAt')
+      .orderBy('id')
+      .limit(spare),
+  );
+  const contactIds = followUps.map(({ contactId }) => contactId);
+  const contacts = uniqueById(quiet, await recordsById(db, 'contact', projectId, contactIds));
+  return { milestones, linkedTasks, contacts };
+}

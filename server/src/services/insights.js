@@ -1,0 +1,107 @@
+// Today, the score and the next steps: facts from the database, judged by the rules in `domain`.
+import {
+  addDays,
+  buildToday,
+  computeScore,
+  gainOf,
+  HISTORY_DAYS,
+  MOST_RECOMMENDATIONS,
+  myTasksToday,
+  recommend,
+  windowStart,
+} from '@startup-workspace/domain';
+import {
+  anyFollowUp,
+  anyTask,
+  recommendationFacts,
+  scoreFacts,
+  todayFacts,
+  uniqueById,
+} from '../db/facts.js';
+import { liveRecords } from '../db/records.js';
+import { catchUpSnapshots, projectCalendar } from './snapshots.js';
+
+export async function readToday(context, projectId, userId, date) {
+  const calendar = await projectCalendar(context, projectId);
+  const today = date ?? calendar.today;
+  const facts = await todayFacts(context.db, projectId, userId, today);
+  const sections = buildToday(facts, { ...calendar, today });
+  return {
+    tasks: [...myTasksToday(sections), ...sections.teamTasks],
+    followUps: [...sections.followUps, ...sections.teamFollowUps],
+  };
+}
+
+async function scoreOn(db, projectId, calendar) {
+  return computeScore(await scoreFacts(db, projectId, calendar.today), calendar);
+}
+
+export async function readScore(context, projectId) {
+  return scoreOn(context.db, projectId, await projectCalendar(context, projectId));
+}
+
+const recentSnapshots = (db, projectId, today) =>
+  liveRecords(db, 'scoreSnapshot', projectId, (query) =>
+    query.where('id', '>=', windowStart(today, HISTORY_DAYS)).where('id', '<', today).orderBy('id'),
+  );
+
+/** The last 30 days, oldest first. Today's is the score as it stands. */
+export async function readScoreHistory(context, projectId) {
+  const calendar = await catchUpSnapshots(context, projectId);
+  const snapshots = [
+    ...(await recentSnapshots(context.db, projectId, calendar.today)),
+    { date: calendar.today, ...(await scoreOn(context.db, projectId, calendar)) },
+  ];
+  return snapshots.map(({ date, total, components }) => ({ projectId, date, total, components }));
+}
+
+async function nextStepFacts(db, projectId, userId, today) {
+  const dismissals = await liveRecords(db, 'dismissal', userId, (query) =>
+    query.where('until', '>=', addDays(today, -1)),
+  );
+  const day = await todayFacts(db, projectId, userId, today);
+  const spare = MOST_RECOMMENDATIONS + dismissals.length;
+  const more = await recommendationFacts(db, projectId, day, today, spare);
+  const hasTasks = (id) => more.linkedTasks.some(({ milestoneId }) => milestoneId === id);
+  return { ...day, ...more, dismissals, hasTasks };
+}
+
+export async function readRecommendations(context, projectId, userId) {
+  const calendar = await projectCalendar(context, projectId);
+  const facts = await nextStepFacts(context.db, projectId, userId, calendar.today);
+  const scored = await scoreFacts(context.db, projectId, calendar.today);
+  return recommend(facts, calendar).map((step) => ({
+    followUpId: null,
+    ...step,
+    projectId,
+    gain: gainOf(step, scored, calendar, context.nowIso()),
+  }));
+}
+
+/** The day of the project, if the recommendation is one that the user has or has dismissed. */
+export async function dayOfRecommendation(context, projectId, userId, id) {
+  const calendar = await projectCalendar(context, projectId);
+  const facts = await nextStepFacts(context.db, projectId, userId, calendar.today);
+  const steps = recommend({ ...facts, dismissals: [] }, calendar, Infinity);
+  return steps.some((step) => step.id === id) ? calendar.today : null;
+}
+
+/** The records behind Today and the score, by type, with a margin for a device in another zone. */
+export async function todayRecords(context, projectId, userId) {
+  const { db } = context;
+  const { today } = await catchUpSnapshots(context, projectId);
+  const [earliest, latest] = [addDays(today, -2), addDays(today, 2)];
+  const day = await nextStepFacts(db, projectId, userId, latest);
+  const scored = await scoreFacts(db, projectId, earliest, latest);
+  return {
+    project: await liveRecords(db, 'project', projectId),
+    membership: await liveRecords(db, 'membership', projectId),
+    milestone: day.milestones,
+    task: uniqueById(day.tasks, day.linkedTasks, scored.tasks, await anyTask(db, projectId)),
+    planItem: day.planItems,
+    contact: day.contacts,
+    followUp: uniqueById(day.followUps, scored.followUps, await anyFollowUp(db, projectId)),
+    activeSpan: scored.activeSpans,
+    scoreSnapshot: await recentSnapshots(db, projectId, today),
+  };
+}
