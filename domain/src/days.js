@@ -17,6 +17,9 @@ export const localDayOf = (instant) => lightFormat(new Date(instant), 'yyyy-MM-d
 
 export const localCalendar = (today) => ({ today, dayOf: localDayOf });
 
+export const dayFrom = (year, month, date) =>
+  `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
+
 export const isRealDay = (day) => !Number.isNaN(dateOfDay(day).getTime());
 
 export const addDays = (day, count) => localDayOf(addDaysToDate(dateOfDay(day), count));

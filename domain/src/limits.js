@@ -15,4 +15,6 @@ export const LIMITS = {
   reorderedIds: 1000,
   writesPerBatch: 500,
   bodyBytes: 1_000_000,
+  importBytes: 5_000_000,
+  importRows: 10_000,
 };

@@ -15,7 +15,7 @@ const MILESTONES = {
 };
 
 const TASKS = [
-  { title: 'Recruit twelve interviewees', in: 'interviews', due: -13, done: -14 },
+  { title: 'Recruit twelve interviewees', in: 'interviews', due: -14, done: -13 },
   { title: 'Run the interviews', in: 'interviews', due: -11, done: -11 },
   { title: 'Write up what we heard', in: 'interviews', due: -9, done: -9 },
   { title: 'Choose the first ten testers', in: 'beta', due: -8, done: -8 },
@@ -43,7 +43,7 @@ const TASKS = [
     checklist: { Ana: true, Ben: true, Chidi: true, Dara: false, Emil: false },
   },
   { title: 'Finish the data room', in: 'seed', due: -3, priority: 'high', estimateMin: 60 },
-  { title: 'Renew the domain', due: -1, estimateMin: 10 },
+  { title: 'Renew the domain', due: -2, estimateMin: 10 },
   { title: 'Pipeline review', due: 0, weekly: true, estimateMin: 45 },
   { title: 'Fix invite emails', in: 'beta', due: 5, priority: 'high', estimateMin: 60 },
   { title: 'Set up crash reports', in: 'beta', due: 9, estimateMin: 45 },
@@ -80,7 +80,7 @@ const CONTACTS = [
   {
     fields: { name: 'Grace Obi', role: 'Advisor', tags: ['advisor'], strength: 5 },
     met: { day: -10, kind: 'event', summary: 'Offered to review our pricing.' },
-    followUp: { note: 'Share the pricing draft', due: 4 },
+    followUp: { note: 'Share the pricing draft', due: -4, skipped: -3 },
   },
 ];
 
@@ -120,11 +120,9 @@ export function sampleProject({ userId, now, newId }) {
     const date = new Date(hourOn(met.day, 10)).toISOString();
     create('interaction', { contactId, date, kind: met.kind, summary: met.summary }, met.day);
     const dueAt = new Date(hourOn(followUp.due, 15)).toISOString();
-    finish(
-      'followUp',
-      create('followUp', { contactId, dueAt, note: followUp.note }, met.day),
-      followUp.done,
-    );
+    const id = create('followUp', { contactId, dueAt, note: followUp.note }, met.day);
+    finish('followUp', id, followUp.done);
+    if (followUp.skipped) on(followUp.skipped, updateWrite('followUp', id, { status: 'skipped' }));
   }
 
   timeline.sort((a, b) => a.offset - b.offset);

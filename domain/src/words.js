@@ -26,11 +26,15 @@ export const countOf = (count, noun) => `${numberText(count)} ${noun}${count ===
 
 export const overdueText = (due, today) => `${countOf(daysBetween(due, today), 'day')} overdue`;
 
-/** "Jan 6", with the year when it is not this one. */
+const YEAR_IS_OBVIOUS_DAYS = 90;
+
+/** "Jan 6", with the year when it is neither this one nor obvious. */
 export function dateText(day, today) {
   const [year, month, date] = day.split('-');
   const text = `${MONTH_NAMES[month - 1].slice(0, 3)} ${Number(date)}`;
-  return today.startsWith(year) ? text : `${text}, ${year}`;
+  const isObvious =
+    today.startsWith(year) || Math.abs(daysBetween(today, day)) <= YEAR_IS_OBVIOUS_DAYS;
+  return isObvious ? text : `${text}, ${year}`;
 }
 
 export const weekdayText = (day) => WEEKDAY_NAMES[dateOfDay(day).getDay()].slice(0, 3);

@@ -1,3 +1,4 @@
 import '@/start';
 
 export { AppRoot as default } from '@/components/layout/AppRoot';
+export { CrashScreen as ErrorBoundary } from '@/components/layout/CrashScreen';

@@ -1,6 +1,14 @@
 // The ways of writing a day. Each reader answers `{ day, length, ... }` for the words at an index,
 // and leaves it to dates.js to judge whether they are meant as a deadline.
-import { addDays, dayInMonth, isRealDay, nextWeekday, weekdayOf, WEEKDAYS } from '../days.js';
+import {
+  addDays,
+  dayFrom,
+  dayInMonth,
+  isRealDay,
+  nextWeekday,
+  weekdayOf,
+  WEEKDAYS,
+} from '../days.js';
 import { monthNamed } from '../words.js';
 import { NUMBER_WORDS } from './vocabulary.js';
 import { phraseAt } from './words.js';
@@ -18,15 +26,12 @@ export function countNamed(key) {
 export const dayOfMonthNamed = (key) =>
   Number(/^(0?[1-9]|[12]\d|3[01])(st|nd|rd|th)?$/.exec(key)?.[1]) || undefined;
 
-const dayOf = (year, month, date) =>
-  `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
-
 /** That date in `year`; without one, its next occurrence from today on. */
 function calendarDay(year, month, date, today) {
   const thisYear = Number(today.slice(0, 4));
   const years = year ? [year] : [0, 1, 2, 3, 4].map((ahead) => thisYear + ahead);
   return years
-    .map((one) => dayOf(one, month, date))
+    .map((one) => dayFrom(one, month, date))
     .find((day) => isRealDay(day) && (year || day >= today));
 }
 

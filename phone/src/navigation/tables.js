@@ -14,5 +14,6 @@ export const PROJECT_PAGES = [
     icon: 'cog-outline',
     permission: 'project.manage',
   },
+  { href: '/transfer', title: 'Import and export', icon: 'swap-vertical' },
   { href: '/deleted', title: 'Recently deleted', icon: 'delete-restore', permission: 'work.edit' },
 ];

@@ -3,6 +3,7 @@ import { guard } from '../plugins/authentication.js';
 import { accountRoutes } from './account.js';
 import { authRoutes } from './auth.js';
 import { insightRoutes } from './insights.js';
+import { intakeRoutes } from './intake.js';
 import { inviteRoutes } from './invites.js';
 import { projectRoutes } from './projects.js';
 import { resourceRoutes } from './resources.js';
@@ -28,6 +29,7 @@ async function guardedRoutes(app) {
   inviteRoutes(app);
   resourceRoutes(app);
   insightRoutes(app);
+  intakeRoutes(app);
   syncRoutes(app);
 }
 

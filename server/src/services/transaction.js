@@ -48,6 +48,16 @@ export async function transact({ db, wakeups, nowIso }, work) {
 export const inScope = (context, { kind, id }, work, options) =>
   transact(context, async ({ lock }) => work(await lock(kind, id, options)));
 
+/** Like `inScope`, but nothing is kept. */
+export async function rehearse({ db }, { kind, id }, work) {
+  const trx = await db.startTransaction().execute();
+  try {
+    return await work(await ScopeStore.lock(trx, kind, id));
+  } finally {
+    await trx.rollback().execute();
+  }
+}
+
 export const projectScope = (id) => ({ kind: 'project', id });
 
 export const accountScope = (id) => ({ kind: 'account', id });

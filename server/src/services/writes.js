@@ -58,16 +58,18 @@ export async function once(store, { userId, idempotencyKey }, request, type, per
   return record;
 }
 
+export const editTimeOf = ({ now }, { editedAt }) => Math.min(editedAt ?? Infinity, now());
+
 /** One write from a REST route. `origin` is `{ userId, editedAt, idempotencyKey }`. */
 export async function submitWrite(context, scope, origin, write) {
-  const { userId, editedAt } = origin;
+  const { userId } = origin;
   const record = await inScope(
     context,
     scope,
     async (store) => {
       await requireAccess(store, userId, write);
       return once(store, origin, write, write.type, () =>
-        performWrite(context, store, userId, write, Math.min(editedAt ?? Infinity, context.now())),
+        performWrite(context, store, userId, write, editTimeOf(context, origin)),
       );
     },
     { create: foundsProject(write) },

@@ -5,7 +5,9 @@ import { Loading } from '../ui/EmptyState';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-const LineChart = lazy(async () => ({ default: await (await import('../ui/animated')).loadLineChart() }));
+const LineChart = lazy(async () => ({
+  default: await (await import('../ui/animated')).loadLineChart(),
+}));
 
 /** A browser without WebGL cannot draw the chart. Its summary still says what it would show. */
 class IfDrawable extends Component {
@@ -69,6 +71,11 @@ export function Chart({ summary, points, series, maxY, firstLabel, lastLabel }) 
 const styles = StyleSheet.create({
   chart: { gap: 4 },
   plot: { height: 160, alignItems: 'stretch' },
-  scale: { minWidth: 22, justifyContent: 'space-between', alignItems: 'flex-end' },
+  scale: {
+    minWidth: 22,
+    paddingVertical: 5,
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+  },
   days: { justifyContent: 'space-between', paddingLeft: 30 },
 });

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listenForQuickAction } from '@/device/waysIn';
 import { TABS } from '@/navigation/tables';
 import { useProfile, useProject } from '@/sync/hooks';
 import { radius, TOUCH_SIZE } from '@/theme';
@@ -45,6 +47,7 @@ function ProjectHeader() {
 }
 
 export function TabsLayout() {
+  useEffect(() => listenForQuickAction(), []);
   return (
     <View style={styles.layout}>
       <ProjectHeader />

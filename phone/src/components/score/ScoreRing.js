@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '@/theme';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 const SIZE = 72;
@@ -12,6 +14,24 @@ const LENGTH = 2 * Math.PI * RADIUS;
 export function changeWords(change) {
   if (change === undefined) return '';
   return change === 0 ? 'no change' : `${change > 0 ? 'up' : 'down'} ${Math.abs(change)}`;
+}
+
+const ARROWS = {
+  1: ['arrow-up', 'success'],
+  0: ['arrow-right', 'muted'],
+  '-1': ['arrow-down', 'errorText'],
+};
+
+function Arrow({ change }) {
+  const [icon, tone] = ARROWS[Math.sign(change)];
+  return (
+    <Row gap={2}>
+      <Icon name={icon} tone={tone} size={16} />
+      <Text variant="label" tone={tone}>
+        {Math.abs(change)}
+      </Text>
+    </Row>
+  );
 }
 
 /** The score in a ring, with its arrow beneath. The control around it carries the words. */
@@ -41,9 +61,7 @@ export const ScoreRing = memo(function ScoreRing({ total, change }) {
           Readiness
         </Text>
       ) : (
-        <Text variant="small" tone={change > 0 ? 'success' : change < 0 ? 'errorText' : 'muted'}>
-          {change === 0 ? '→ 0' : `${change > 0 ? '↑' : '↓'} ${Math.abs(change)}`}
-        </Text>
+        <Arrow change={change} />
       )}
     </View>
   );

@@ -1,6 +1,5 @@
 import { dateText } from '@startup-workspace/domain';
 import { useQuery } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { reporting } from '@/sync/perform';
 import { ROLE_TITLES } from '../projects/labels';
 import { Button } from '../ui/Button';
 import { Card, CardRow, edgesOf } from '../ui/Card';
+import { copyText } from '../ui/copyText';
 import { ChoiceField, EmailField, FormError, submitWith } from '../ui/form';
 import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
@@ -75,7 +75,6 @@ export function Invites() {
     setSent(await sendInvite(client, scope.id, values));
     form.setValue('email', '');
   });
-  const copyLink = () => reporting(setStringAsync(sent.link).then(() => showToast('Link copied')));
   return (
     <>
       <OpenInvites />
@@ -96,7 +95,9 @@ export function Invites() {
                   ? `Invited ${sent.email}. You can also pass the link on.`
                   : 'The mail could not be sent. Pass the link on yourself.'
               }
-              after={<TextLink onPress={copyLink}>Copy link</TextLink>}
+              after={
+                <TextLink onPress={() => copyText(sent.link, 'Link copied')}>Copy link</TextLink>
+              }
             />
           )}
         </Card>

@@ -1,16 +1,15 @@
 import { capitalized, RECORD_TYPES } from '@startup-workspace/domain';
-import { setStringAsync } from 'expo-clipboard';
 import { useActive, useSyncStatus } from '@/sync/hooks';
 import { reporting } from '@/sync/perform';
 import { Header } from '../layout/Header';
 import { Page } from '../layout/Page';
 import { Card } from '../ui/Card';
+import { copyText } from '../ui/copyText';
 import { EmptyState } from '../ui/EmptyState';
 import { confirm } from '../ui/menus';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
-import { showToast } from '../ui/toast';
 import { useFirstFew } from '../ui/useFirstFew';
 
 const TYPED_FIELDS = [
@@ -38,8 +37,6 @@ const typedIn = ({ write }) =>
     .filter(Boolean)
     .join('\n');
 
-const copy = (text) => reporting(setStringAsync(text).then(() => showToast('Copied')));
-
 function Item({ item, onDiscard }) {
   const { write, label, projectName, message } = item;
   const typed = typedIn(item);
@@ -50,7 +47,7 @@ function Item({ item, onDiscard }) {
       <Text variant="meta">{[projectName, message].filter(Boolean).join(' · ')}</Text>
       {typed !== '' && typed !== label && <Text selectable>{typed}</Text>}
       <Row style={{ justifyContent: 'flex-end' }}>
-        {typed !== '' && <TextLink onPress={() => copy(typed)}>Copy text</TextLink>}
+        {typed !== '' && <TextLink onPress={() => copyText(typed)}>Copy text</TextLink>}
         <TextLink onPress={onDiscard}>Discard</TextLink>
       </Row>
     </Card>
@@ -84,7 +81,7 @@ export function NotSavedScreen() {
       )}
       {items.length > 1 && (
         <Row>
-          <TextLink onPress={() => copy(items.map(typedIn).filter(Boolean).join('\n'))}>
+          <TextLink onPress={() => copyText(items.map(typedIn).filter(Boolean).join('\n'))}>
             Copy all text
           </TextLink>
           <TextLink onPress={discardAll}>Discard all</TextLink>

@@ -7,26 +7,25 @@ import {
   overdueText,
   restoreWrite,
 } from '@startup-workspace/domain';
-import { setStringAsync } from 'expo-clipboard';
 import { useLocalSearchParams } from 'expo-router';
 import { useSession } from '@/auth/session';
 import { useCalendar } from '@/device/clock';
 import { goBack } from '@/navigation/destination';
 import { useAnyRecord, useCan, useProjectScope, useTable, useUserId } from '@/sync/hooks';
-import { perform, reporting } from '@/sync/perform';
+import { perform } from '@/sync/perform';
 import { TaskHistory } from '../activity/TaskHistory';
 import { Header } from '../layout/Header';
 import { MissingRecord } from '../layout/MissingRecord';
 import { Page } from '../layout/Page';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { copyText } from '../ui/copyText';
 import { FormError } from '../ui/form';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
-import { showToast } from '../ui/toast';
 import { Checklist } from './Checklist';
 import { FieldChips } from './FieldChips';
 import { PlanChip } from './PlanChip';
@@ -112,11 +111,7 @@ function TaskEditor({ task }) {
   const plannedDay = plans.find((item) => item.userId === userId)?.date;
 
   const copyLink = () =>
-    reporting(
-      setStringAsync(`${serverUrl}/task/${task.id}?project=${scope.id}`).then(() =>
-        showToast('Link copied'),
-      ),
-    );
+    copyText(`${serverUrl}/task/${task.id}?project=${scope.id}`, 'Link copied');
   const restore = () => perform(scope, [restoreWrite('task', task.id)]).then(save);
   const header = (
     <Header title={task.kind === 'note' ? 'Note' : 'Task'}>

@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 import { useCalendar } from '@/device/clock';
 import { openTask } from '@/navigation/destination';
 import { useProjectValue, useUserId } from '@/sync/hooks';
-import { Badge } from '../ui/Badge';
-import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { STATUS_TITLES } from './labels';
@@ -22,17 +20,20 @@ export function RowSummary({ title, isDone, badge, alert, rest, style, ...props 
         {title}
       </Text>
       {badge || alert || rest ? (
-        <Row gap={6}>
-          {badge && <Badge text={badge} />}
-          <Text variant="meta" numberOfLines={2} style={styles.meta}>
-            {alert && (
-              <Text variant="meta" tone="errorText" style={styles.alert}>
-                {alert}
-              </Text>
-            )}
-            {alert && rest ? ` · ${rest}` : rest}
-          </Text>
-        </Row>
+        <Text variant="meta" numberOfLines={2}>
+          {badge && (
+            <Text variant="meta" tone="link" style={styles.marked}>
+              {badge}
+            </Text>
+          )}
+          {badge && alert && ' · '}
+          {alert && (
+            <Text variant="meta" tone="errorText" style={styles.marked}>
+              {alert}
+            </Text>
+          )}
+          {(badge || alert) && rest ? ` · ${rest}` : rest}
+        </Text>
       ) : null}
     </Touchable>
   );
@@ -84,6 +85,5 @@ const styles = StyleSheet.create({
     gap: 1,
   },
   done: { textDecorationLine: 'line-through' },
-  meta: { flexShrink: 1 },
-  alert: { fontWeight: '600' },
+  marked: { fontWeight: '600' },
 });

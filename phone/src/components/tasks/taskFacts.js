@@ -54,7 +54,8 @@ export function taskFacts(
     task.priority === 'high' && 'High',
     task.repeat && repeatText(task.repeat),
     milestone,
-    checklist.length > 0 && `${checklist.filter(({ done }) => done).length}/${checklist.length}`,
+    checklist.length > 0 &&
+      `${checklist.filter(({ done }) => done).length}/${checklist.length}\u00a0ticked`,
     !hidesEstimate && task.estimateMin && durationText(task.estimateMin),
   ].filter((part) => part && !lead?.includes(part));
   return {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useCan, useIsWhole } from '@/sync/hooks';
 import { Button } from '../ui/Button';
 import { EmptyState, Loading } from '../ui/EmptyState';
@@ -18,6 +19,11 @@ export function NoTasks({ hasTasks, query, filters, onClearQuery, onFilters }) {
         text="Tasks you add or capture are listed here, by milestone."
       >
         {canEdit && <Button onPress={() => startTask()}>Add a task</Button>}
+        {canEdit && (
+          <Button mode="text" onPress={() => router.push('/transfer')}>
+            Import from a file
+          </Button>
+        )}
       </EmptyState>
     );
   }

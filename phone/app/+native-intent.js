@@ -1,0 +1,3 @@
+import { pathOfIncomingLink } from '@/device/waysIn';
+
+export const redirectSystemPath = ({ path }) => pathOfIncomingLink(path);

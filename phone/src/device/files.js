@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Answers `{ name, size, read() }`, or undefined if the user backs out. */
+export async function pickFile() {
+  // Any type, since phones label CSV files in many ways.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  if (!assets) return undefined;
+  const [{ name, size, uri }] = assets;
+  return { name, size, read: () => new File(uri).arrayBuffer() };
+}
+
+/** Hands a file to the share sheet, from where it can be saved or sent. */
+export async function saveFile(name, mimeType, bytes) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(new Uint8Array(bytes));
+  await shareAsync(file.uri, { mimeType });
+}

@@ -1,0 +1,19 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+const DOWNLOAD_START_MS = 10_000;
+
+export async function pickFile() {
+  const { assets } = await getDocumentAsync({
+    type: ['.csv', '.tsv', '.txt', 'text/csv'],
+    base64: false,
+  });
+  if (!assets) return undefined;
+  const [{ name, size, file }] = assets;
+  return { name, size, read: () => file.arrayBuffer() };
+}
+
+export async function saveFile(name, mimeType, bytes) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}

@@ -1,0 +1,34 @@
+// Capture from outside the app: a home-screen quick action, and Android's share sheet.
+import * as QuickActions from 'expo-quick-actions';
+import { router } from 'expo-router';
+import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const CAPTURE = {
+  id: 'capture',
+  title: 'Capture',
+  icon: Platform.OS === 'ios' ? 'compose' : undefined,
+};
+
+// The library keeps answering the action that launched the app, so it is taken only once.
+let launchAction = QuickActions.initial;
+
+/** Offers the quick action while a project is open. Answers a function that stops listening. */
+export function listenForQuickAction() {
+  const open = (action) => action?.id === CAPTURE.id && router.navigate('/capture');
+  QuickActions.setItems([CAPTURE]);
+  open(launchAction);
+  launchAction = undefined;
+  const subscription = QuickActions.addListener(open);
+  return () => subscription.remove();
+}
+
+/** expo-sharing opens the app at `…://expo-sharing`. That becomes the capture link, with the shared text. */
+export function pathOfIncomingLink(path) {
+  if (!/:\/\/expo-sharing\b/.test(path)) return path;
+  const text = getSharedPayloads()
+    .map(({ value }) => value)
+    .join('\n');
+  clearSharedPayloads();
+  return `/capture?text=${encodeURIComponent(text)}`;
+}
