@@ -19,3 +19,20 @@ export class Refusal extends Error {
 export const notFound = (noun) => new Refusal('not_found', `That ${noun} wasn’t found.`);
 
 export const signedOut = () => new Refusal('signed_out', 'Please sign in again.');
+
+/** The HTTP status of each refusal's code. */
+export const STATUS_OF_CODE = {
+  invalid: 400,
+  signed_out: 401,
+  wrong_credentials: 401,
+  forbidden: 403,
+  not_found: 404,
+  exists: 409,
+  limit: 409,
+  rule: 409,
+  deleted: 410,
+  too_large: 413,
+  rate_limited: 429,
+  server_error: 500,
+  unavailable: 503,
+};

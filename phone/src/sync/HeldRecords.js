@@ -1,4 +1,4 @@
-import { isNewerThan, rescueWrites } from '@startup-workspace/domain';
+import { isNewerThan, notFound, RECORD_TYPES, rescueWrites, sameValue } from '@startup-workspace/domain';
 import { createStore } from 'zustand/vanilla';
 import { byType, pairsOf } from './Replica.js';
 
@@ -34,6 +34,13 @@ export class HeldRecords {
     const records = byType([...earlier, ...newer]);
     await this.#shelf.set('held', records);
     this.state.setState({ records });
+  }
+
+  /** Whether a queued edit, refused because the restore lost its record, is part of the held copy. */
+  includes({ write, error }) {
+    const held = this.state.getState().records?.[write.type]?.find(({ id }) => id === write.id);
+    const isInCopy = ([name, value]) => sameValue(held[name], value);
+    return Boolean(held) && write.op === 'update' && error.message === notFound(RECORD_TYPES[write.type].noun).message && Object.entries(write.fields).every(isInCopy);
   }
 
   /** The writes that would send them back, leaving out what a teammate has sent meanwhile. */

@@ -194,14 +194,12 @@ export class ScopeSync {
     }
 
     // The writes leave the queue only once the cache holds their outcome, so nothing flickers or is lost.
-    if (errors.includes(null)) {
-      try {
-        await this.#catchUp();
-        await this.#updateCache(() => {}, { mustStore: true });
-      } catch (error) {
-        if (isNotFound(error)) await this.#settle(entries, errors);
-        throw error;
-      }
+    try {
+      await this.#catchUp();
+      await this.#updateCache(() => {}, { mustStore: true });
+    } catch (error) {
+      if (isNotFound(error)) await this.#settle(entries, errors);
+      throw error;
     }
     await this.#settle(entries, errors);
   }
@@ -210,7 +208,7 @@ export class ScopeSync {
     const refused = entries.flatMap((entry, i) =>
       errors[i] ? { ...entry, error: errors[i] } : [],
     );
-    await this.#engine.keepNotSaved(this, refused);
+    await this.#engine.keepNotSaved(this, refused.filter((entry) => !this.held.includes(entry)));
     await this.#queue.remove(entries);
     await this.#readQueue();
     this.#engine.announce(this.id);

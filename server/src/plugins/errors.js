@@ -1,20 +1,4 @@
-import { Refusal } from '@startup-workspace/domain';
-
-const STATUS_OF_CODE = {
-  invalid: 400,
-  signed_out: 401,
-  wrong_credentials: 401,
-  forbidden: 403,
-  not_found: 404,
-  exists: 409,
-  limit: 409,
-  rule: 409,
-  deleted: 410,
-  too_large: 413,
-  rate_limited: 429,
-  server_error: 500,
-  unavailable: 503,
-};
+import { Refusal, STATUS_OF_CODE } from '@startup-workspace/domain';
 
 function asRefusal(error, request) {
   if (error instanceof Refusal) return error;

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { calendarOn, TODAY } from '../../test/arbitraries.js';
+import { forAll } from '../../test/properties.js';
+import { addDays, MONTH_NAMES, Refusal } from '../index.js';
+import { guarded, unguarded } from './columns.js';
+import { dateColumn } from './dates.js';
+import { planImport } from './planImport.js';
+
+const context = {
+  ...calendarOn(),
+  projectId: 'p',
+  members: [],
+  milestones: [],
+  mayAddMilestones: true,
+};
+const rowsOf = (table) => table.map((cells, index) => ({ number: index + 1, cells }));
+
+test('a column of dates in any one spelling is read right, or asked about', () => {
+  const spellings = [
+    (y, m, d) => `${y}-${m}-${d}`,
+    (y, m, d) => `${y}${m}${d}`,
+    (y, m, d) => `${+d}/${+m}/${y}`,
+    (y, m, d) => `${m}/${d}/${y.slice(2)} 14:05`,
+    (y, m, d) => `${d}. ${m}. ${y}`,
+    (y, m, d) => `${+d} ${MONTH_NAMES[m - 1].toUpperCase()} ${y}`,
+    (y, m, d) => `Fri ${MONTH_NAMES[m - 1].slice(0, 3)} ${d} ${y} 00:00:00 GMT+0000 (UTC)`,
+  ];
+  const days = fc.array(
+    fc.nat(900).map((offset) => addDays(TODAY, offset)),
+    { minLength: 1, maxLength: 4 },
+  );
+  forAll(
+    [days, fc.constantFrom(...spellings)],
+    (expected, spell) => {
+      const records = expected.map((day, number) => ({ number, due: spell(...day.split('-')) }));
+      try {
+        assert.deepEqual(
+          records.map(dateColumn(records, 'due', context)).map(({ day }) => day),
+          expected,
+        );
+      } catch (error) {
+        if (!error.fields?.dateOrder) throw error;
+        assert.ok(expected.every((day) => day.slice(8) <= '12'));
+      }
+    },
+    600,
+  );
+});
+
+test('guarded text never starts a formula, and reads back exactly', () => {
+  forAll([fc.string({ unit: fc.constantFrom(..."'=+-@\t a") })], (text) => {
+    assert.doesNotMatch(guarded(text), /^[=+\-@\t]/);
+    assert.equal(unguarded(guarded(text)), text);
+  });
+});
+
+test('what cannot be read goes in the notes, with a warning', () => {
+  const [{ writes, warnings }] = planImport(
+    rowsOf([
+      ['Title', 'Due', 'Priority'],
+      ['Call', '2027-02-30', 'ASAP'],
+    ]),
+    context,
+  ).entries;
+  assert.deepEqual(
+    [writes[0].fields.dueDate, writes[0].fields.notes, warnings.length],
+    [undefined, 'Deadline: 2027-02-30\n\nPriority: ASAP', 2],
+  );
+});
+
+test('any table gives an entry for each row, or a refusal', () => {
+  const header = fc.shuffledSubarray([
+    'Title',
+    'Due',
+    'Status',
+    'Completed',
+    'Checklist',
+    'Repeat',
+    'Milestone',
+    'constructor',
+  ]);
+  const cell = fc.oneof(
+    fc.string(),
+    fc.constantFrom('1/2/27', '0000-00-00', '2027-13-01T00:00:00Z', 'done', '__proto__', '99999'),
+  );
+  forAll([header, fc.array(fc.array(cell, { maxLength: 9 }))], (names, rows) => {
+    try {
+      assert.equal(planImport(rowsOf([names, ...rows]), context).entries.length, rows.length);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  });
+});

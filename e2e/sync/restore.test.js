@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { completeWrite, deleteWrite } from '@startup-workspace/domain';
+import { join, newProject } from '../../server/test/support/apiClient.js';
+import { TestServer } from '../../server/test/support/TestServer.js';
+import { backUp } from '../support/backups.js';
+import { TestPhone } from '../support/TestPhone.js';
+
+async function setUp(t) {
+  const server = await TestServer.start();
+  t.after(() => server.stop());
+  const project = await newProject(server);
+  const member = await join(server, project, 'member');
+  const [maya, sam] = await Promise.all(
+    [project, member].map(async ({ user }) =>
+      (await TestPhone.signIn(user, { server })).open(project.projectId),
+    ),
+  );
+  return { server, project, maya, sam };
+}
+
+const summary = async (project) =>
+  (await project.list('/tasks')).map(({ title, status }) => `${title}: ${status}`).sort();
+
+test('after a restore a phone reloads, keeps its queue, and sends back what it holds newer', async (t) => {
+  const { server, project, maya, sam } = await setUp(t);
+  const [renamed, deleted] = [
+    await maya.add('task', { title: 'Old name' }),
+    await maya.add('task', { title: 'Unwanted' }),
+  ];
+  const repeating = await maya.add('task', {
+    title: 'Daily',
+    repeat: 'daily',
+    dueDate: '2027-01-06',
+  });
+  await maya.sync();
+  const restore = await backUp(server);
+
+  const milestoneId = await maya.add('milestone', { title: 'Beta' });
+  const lost = await maya.add('task', { title: 'After the backup', milestoneId });
+  await maya.editTask(renamed, { title: 'New name' });
+  await maya.scope.write([
+    deleteWrite('task', deleted),
+    completeWrite('task', repeating, '2027-01-06'),
+  ]);
+  await maya.sync();
+  await sam.sync();
+  await maya.editTask(lost, { status: 'doing' });
+  await maya.add('task', { title: 'Queued' });
+  await restore();
+
+  await maya.sync();
+  await sam.sync();
+  assert.deepEqual(maya.titles(), ['Daily', 'Old name', 'Queued', 'Unwanted']);
+  maya.restart();
+  await maya.scope.load();
+  await maya.scope.held.sendBack();
+  await maya.sync();
+  assert.deepEqual(await summary(project), [
+    'After the backup: doing',
+    'Daily: done',
+    'Daily: todo',
+    'New name: todo',
+    'Queued: todo',
+  ]);
+  assert.equal((await project.get(`/tasks/${lost}`)).milestoneId, milestoneId);
+  await sam.sync();
+  assert.deepEqual(await sam.scope.held.writes(), []);
+});
+
+test('a queued edit of a lost record is not lost when it is all that is queued', async (t) => {
+  const { server, project, maya } = await setUp(t);
+  const restore = await backUp(server);
+  const id = await maya.add('task', { title: 'After the backup' });
+  await maya.sync();
+  await maya.editTask(id, { status: 'doing' });
+  await restore();
+  await maya.sync();
+  await maya.scope.held.sendBack();
+  await maya.sync();
+  assert.deepEqual([await summary(project), maya.notSaved], [['After the backup: doing'], []]);
+});
+
+test('a project made after the backup is founded again by its owner’s phone', async (t) => {
+  const { server, project, maya } = await setUp(t);
+  await maya.engine.account.pull();
+  const restore = await backUp(server);
+  maya.projectId = randomUUID();
+  await maya.engine.createProject(maya.projectId, { name: 'Second', stage: 'idea' });
+  await maya.add('task', { title: 'Sent' });
+  await maya.sync();
+  await maya.add('task', { title: 'Queued' });
+  await restore();
+
+  await maya.sync();
+  await maya.scope.held.sendBack();
+  await maya.sync();
+  assert.deepEqual(
+    [await summary(project.user.in(maya)), maya.lostProjects],
+    [['Queued: todo', 'Sent: todo'], []],
+  );
+});

@@ -1,0 +1,99 @@
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { ensureWebBuilt } from './buildWeb.js';
+import { ensureInstalled } from './install.js';
+import { ensureChromium, ensurePostgres } from './programs.js';
+import { EXPO_ENV, inRoot, step, succeeds, tool } from './shell.js';
+import { filesUnder } from './stamps.js';
+
+const RESULTS = inRoot('.cache/results');
+const total = { passed: 0, failed: 0 };
+
+/** Runs a command. `count` reads its tests' results; a command without any counts as one test. */
+async function stage(title, [command, args], { count, ...options } = {}) {
+  step(title);
+  const report = `${RESULTS}/report`;
+  rmSync(report, { force: true });
+  const isOk = await succeeds(
+    command,
+    args.map((arg) => arg.replace('{report}', report)),
+    options,
+  );
+  let counts = { passed: Number(isOk), failed: 0 };
+  try {
+    if (count) counts = count(readFileSync(report, 'utf8'));
+  } catch {
+    // It ended without a report, which is counted as a failure below.
+    counts = { passed: 0, failed: 1 };
+  }
+  total.passed += counts.passed;
+  total.failed += counts.failed || Number(!isOk);
+}
+
+function nodeTests(title, folders) {
+  const files = folders
+    .flatMap((folder) => filesUnder(inRoot(folder)))
+    .filter((file) => file.endsWith('.test.js'));
+  const reporters = ['spec', 'stdout', 'tap', '{report}'].map(
+    (value, i) => `--test-reporter${i % 2 ? '-destination' : ''}=${value}`,
+  );
+  const count = (tap) => {
+    const figure = (name) => Number(new RegExp(`^# ${name} (\\d+)$`, 'm').exec(tap)[1]);
+    return { passed: figure('pass'), failed: figure('fail') + figure('cancelled') };
+  };
+  return stage(title, [process.execPath, ['--test', ...reporters, ...files]], { count });
+}
+
+async function usualTests() {
+  const inPhone = { cwd: inRoot('phone'), env: EXPO_ENV };
+  await stage('Lint', ['npm', ['run', '--silent', 'lint']]);
+  await nodeTests('Unit, API and sync tests', [
+    'domain/src',
+    'server/test',
+    'phone/src',
+    'e2e/sync',
+  ]);
+  await stage(
+    'Screens under the Android and iOS presets',
+    tool('jest/bin/jest.js', '--json', '--outputFile={report}'),
+    {
+      ...inPhone,
+      count(json) {
+        const { numPassedTests, numFailedTests } = JSON.parse(json);
+        return { passed: numPassedTests, failed: numFailedTests };
+      },
+    },
+  );
+  await stage(
+    'Android and iOS bundles',
+    tool(
+      'expo/bin/cli',
+      'export',
+      '--platform',
+      'android',
+      '--platform',
+      'ios',
+      '--no-bytecode',
+      '--output-dir',
+      '.expo/native-build',
+    ),
+    inPhone,
+  );
+  await stage('Browser tests', tool('@playwright/test/cli.js', 'test'), {
+    cwd: inRoot('e2e'),
+    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: `${RESULTS}/report` },
+    count(json) {
+      const { expected, unexpected, flaky } = JSON.parse(json).stats;
+      return { passed: expected, failed: unexpected + flaky };
+    },
+  });
+}
+
+await ensureInstalled();
+await ensurePostgres();
+await ensureChromium();
+await ensureWebBuilt();
+mkdirSync(RESULTS, { recursive: true });
+await (process.argv.includes('--long') ? nodeTests('Long tests', ['e2e/long']) : usualTests());
+
+console.log(`\n${total.passed} passed, ${total.failed} failed`);
+process.exitCode = total.failed > 0 ? 1 : 0;
