@@ -35,6 +35,7 @@ const TODOIST_ONLY = ['type', 'indent', 'date', 'duration', 'durationUnit'];
 /** A header or a keyword without case, punctuation or spare spaces. */
 export const nameKey = (text) =>
   text
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();

@@ -1,6 +1,6 @@
 import { shortened } from '../capture/parseCapture.js';
 import { LIMITS } from '../limits.js';
-import { unguarded } from './columns.js';
+import { nameKey, unguarded } from './columns.js';
 
 /** A task on its way in from a file: its `fields`, and names that are still to be looked up. */
 export class Draft {
@@ -60,4 +60,12 @@ export class Draft {
     if (text.length > LIMITS.title) this.keep(text, 'A checklist item was cut short.');
     this.checklist.push({ text: shortened(text), done });
   }
+}
+
+/** Whole minutes, written as "90", "1,200" or "30 min"; undefined for anything else. */
+export function minutesIn(cell) {
+  const [, digits] =
+    /^(\d+|\d{1,3}(?: \d{3})+)(?: ?(?:m|mins?|minutes?))?$/.exec(nameKey(cell)) ?? [];
+  const minutes = Number(digits?.replaceAll(' ', ''));
+  return minutes >= 1 && minutes <= LIMITS.estimateMin && !cell.includes('-') ? minutes : undefined;
 }

@@ -1,9 +1,8 @@
 // Plain sheets, Linear's export and our own, which differ only in the columns that they have.
-import { LIMITS } from '../limits.js';
 import { REPEAT_PATTERN } from '../repeat.js';
 import { guarded, nameKey, unguarded } from './columns.js';
 import { dateColumn } from './dates.js';
-import { Draft } from './draft.js';
+import { Draft, minutesIn } from './draft.js';
 
 const meanings = (table) =>
   new Map(
@@ -43,17 +42,9 @@ function readCompletion(draft, record, readDay, { dayOf }) {
 }
 
 function readOwnColumns(draft, record, days) {
-  const minutes = Number(record.estimate);
   const repeat = record.repeat.trim().toLowerCase();
   draft.set('kind', KINDS.get(nameKey(record.kind)), 'Kind', record.kind);
-  draft.set(
-    'estimateMin',
-    Number.isInteger(minutes) && minutes >= 1 && minutes <= LIMITS.estimateMin
-      ? minutes
-      : undefined,
-    'Estimate',
-    record.estimate,
-  );
+  draft.set('estimateMin', minutesIn(record.estimate), 'Estimate', record.estimate);
   draft.set('repeat', REPEAT_PATTERN.test(repeat) ? repeat : undefined, 'Repeat', record.repeat);
   draft.setDay('occurrenceOn', days.occurrence(record), 'Series date', record.occurrence);
   draft.setDay('snoozedUntil', days.snoozed(record), 'Snoozed until', record.snoozed);

@@ -1,8 +1,7 @@
 import { parseCapture } from '../capture/parseCapture.js';
-import { LIMITS } from '../limits.js';
 import { nameKey, unguarded } from './columns.js';
 import { dateColumn } from './dates.js';
-import { Draft } from './draft.js';
+import { Draft, minutesIn } from './draft.js';
 
 const CLOCK_TIME = /(^| )(at |@ ?)?(\d\d?:\d\d ?([ap]m)?|\d\d? ?[ap]m)$/;
 const OTHER_WORDS = new Map(
@@ -61,17 +60,10 @@ function taskDraft(record, section, days, context) {
     identity,
   );
   // In a file, 1 is the highest priority.
-  draft.fields.priority = [1, 2].includes(Number(record.priority)) ? 'high' : 'normal';
+  draft.fields.priority = /^p?[12]( 0)?$/.test(nameKey(record.priority)) ? 'high' : 'normal';
   readDates(draft, record, days, context);
-  const minutes = Number(record.duration);
-  if (
-    nameKey(record.durationUnit) === 'minute' &&
-    Number.isInteger(minutes) &&
-    minutes >= 1 &&
-    minutes <= LIMITS.estimateMin
-  ) {
-    draft.fields.estimateMin = minutes;
-  }
+  if (nameKey(record.durationUnit) === 'minute')
+    draft.fields.estimateMin = minutesIn(record.duration);
   return draft;
 }
 

@@ -1,4 +1,10 @@
-import { isNewerThan, notFound, RECORD_TYPES, rescueWrites, sameValue } from '@startup-workspace/domain';
+import {
+  isNewerThan,
+  notFound,
+  RECORD_TYPES,
+  rescueWrites,
+  sameValue,
+} from '@startup-workspace/domain';
 import { createStore } from 'zustand/vanilla';
 import { byType, pairsOf } from './Replica.js';
 
@@ -40,7 +46,12 @@ export class HeldRecords {
   includes({ write, error }) {
     const held = this.state.getState().records?.[write.type]?.find(({ id }) => id === write.id);
     const isInCopy = ([name, value]) => sameValue(held[name], value);
-    return Boolean(held) && write.op === 'update' && error.message === notFound(RECORD_TYPES[write.type].noun).message && Object.entries(write.fields).every(isInCopy);
+    return (
+      Boolean(held) &&
+      write.op === 'update' &&
+      error.message === notFound(RECORD_TYPES[write.type].noun).message &&
+      Object.entries(write.fields).every(isInCopy)
+    );
   }
 
   /** The writes that would send them back, leaving out what a teammate has sent meanwhile. */

@@ -208,7 +208,10 @@ export class ScopeSync {
     const refused = entries.flatMap((entry, i) =>
       errors[i] ? { ...entry, error: errors[i] } : [],
     );
-    await this.#engine.keepNotSaved(this, refused.filter((entry) => !this.held.includes(entry)));
+    await this.#engine.keepNotSaved(
+      this,
+      refused.filter((entry) => !this.held.includes(entry)),
+    );
     await this.#queue.remove(entries);
     await this.#readQueue();
     this.#engine.announce(this.id);

@@ -36,6 +36,12 @@ export class TestServer {
   /** Each reading is a millisecond later, so that what happens in turn has an order. */
   now = () => (this.#time += 1);
 
+  /** From now on the clock runs at its real pace, as a browser's does. */
+  letTimeFlow() {
+    const start = Date.now();
+    this.now = () => this.#time + Date.now() - start;
+  }
+
   setTime(time) {
     this.#time = new Date(time).getTime();
   }

@@ -1,0 +1,281 @@
+import { join } from '../../server/test/support/apiClient.js';
+import { addTasks, expect, expectOnServer, test } from '../support/fixtures.js';
+
+async function inWork(device, project) {
+  const app = await device(project);
+  await app.tab('Work');
+  return app;
+}
+
+test('each filter narrows the list, they combine, and they are remembered', async ({
+  device,
+  project,
+}) => {
+  const milestoneId = (await project.post('/milestones', { title: 'Beta' })).id;
+  await addTasks(project, [
+    { title: 'In beta', milestoneId, priority: 'high' },
+    { title: 'Late', dueDate: '2027-01-02' },
+    { title: 'Urgent', priority: 'high' },
+    { title: 'Mine', assigneeId: project.user.id },
+    { title: 'Finished', status: 'done' },
+  ]);
+  const app = await inWork(device, project);
+  await app.expectTasks(['In beta', 'Late', 'Urgent', 'Mine']);
+  const filter = async (name, choice) => {
+    await app.tap(new RegExp(`^${name}:`));
+    await app.choose(choice);
+  };
+  for (const [name, choice, titles, back] of [
+    ['Status', 'Done', ['Finished'], 'Open'],
+    ['Milestone', 'Beta', ['In beta'], 'Any'],
+    ['Assignee', 'Maya Chen', ['Mine'], 'Any'],
+    ['Due', 'Overdue', ['Late'], 'Any'],
+    ['Priority', 'High', ['In beta', 'Urgent'], 'High'],
+  ]) {
+    await filter(name, choice);
+    await app.expectTasks(titles);
+    await filter(name, back);
+  }
+  await filter('Milestone', 'No milestone');
+  await app.expectTasks(['Urgent']);
+  await filter('Due', 'Overdue');
+  await app.tap('Clear due: Overdue');
+  await app.page.reload();
+  await app.expectTasks(['Urgent']);
+});
+
+test('search covers notes, ignores accents, and works offline', async ({ device, project }) => {
+  await addTasks(project, [
+    { title: 'Send résumé' },
+    { title: 'Call', notes: 'About the RESUME' },
+    { title: 'Other' },
+  ]);
+  const app = await inWork(device, project);
+  await expect(app.task('Other')).toBeVisible();
+  await app.goOffline();
+  await app.field('Search tasks').pressSequentially('resume');
+  await app.expectTasks(['Send résumé', 'Call']);
+});
+
+test('grouped by deadline, a group’s plus starts a task with its date', async ({
+  device,
+  project,
+}) => {
+  await project.post('/tasks', { title: 'Soon', dueDate: '2027-01-12' });
+  const app = await inWork(device, project);
+  await app.tap('More');
+  await app.tap('Group by deadline');
+  await app.tap('Add a task to Next week');
+  await app.tap('Add task');
+  await expect(app.page.getByRole('alert')).toHaveText('Title is required.');
+  await app.field('Title').fill('Sooner');
+  await app.tap('Add task');
+  await expect(app.heading('Next week · 2')).toBeVisible();
+  await expectOnServer(project, '/tasks', 'dueDate', ['2027-01-12', '2027-01-11']);
+});
+
+test('a bulk edit changes every selected task, and one Undo takes it all back', async ({
+  device,
+  project,
+}) => {
+  await addTasks(project, [{ title: 'A', dueDate: '2027-01-08' }, { title: 'B' }, { title: 'C' }]);
+  const app = await inWork(device, project);
+  async function select(...titles) {
+    await app.tap('More');
+    await app.tap('Select tasks');
+    for (const title of titles) await app.tap(app.checkbox(`Select ${title}`));
+  }
+  await select('A', 'C');
+  await app.tap('Deadline');
+  await app.tap(/^Next week/);
+  await expectOnServer(project, '/tasks', 'dueDate', ['2027-01-11', null, '2027-01-11']);
+  await app.tap('Undo');
+  await expectOnServer(project, '/tasks', 'dueDate', ['2027-01-08', null, null]);
+
+  await select();
+  await app.tap('Select all');
+  await app.tap('Delete');
+  await expectOnServer(project, '/tasks', 'title', []);
+  await app.tap('Undo');
+  await app.expectTasks(['A', 'B', 'C']);
+});
+
+test('with 10,000 tasks the list stays virtual, and keeps its place across tabs and a teammate’s change', async ({
+  device,
+  project,
+}) => {
+  await addTasks(
+    project,
+    Array.from({ length: 10_000 }, (_, i) => ({
+      title: `Task ${i}`,
+      dueDate: i % 20 ? null : '2027-01-05',
+    })),
+  );
+  const app = await device(project);
+  await expect(app.heading('Overdue · 500')).toBeVisible();
+  expect(await app.page.getByRole('checkbox').count()).toBeLessThan(40);
+  await app.tab('Work');
+  await expect(app.heading('No milestone · 10,000')).toBeVisible();
+  await app.task('Task 0').hover();
+  await app.page.mouse.wheel(0, 3000);
+  const row = app.task('Task 1060');
+  await expect(row).toBeInViewport();
+  expect(await app.page.getByRole('checkbox').count()).toBeLessThan(60);
+  const top = async () => Math.round((await row.boundingBox()).y);
+  await row.hover();
+  const place = await top();
+
+  await app.tab('People');
+  await app.tab('Work');
+  await expect.poll(top).toBe(place);
+  await project.post('/tasks', {
+    title: 'Above everything',
+    dueDate: '2026-01-01',
+    status: 'inbox',
+  });
+  await expect(app.button('Inbox, 1')).toBeVisible();
+  await expect.poll(top).toBe(place);
+});
+
+test('each figure of the progress view opens its tasks', async ({ device, project }) => {
+  await addTasks(project, [
+    { title: 'Late', dueDate: '2027-01-02' },
+    { title: 'Mine', assigneeId: project.user.id },
+    { title: 'Last week', status: 'done', completedOn: '2027-01-03' },
+    { title: 'This week', status: 'done', completedOn: '2027-01-04' },
+  ]);
+  const app = await inWork(device, project);
+  for (const [figure, titles] of [
+    ['1 Overdue', ['Late']],
+    ['Last week: 1 done', ['Last week']],
+    ['Maya Chen: 1 open', ['Mine']],
+  ]) {
+    await app.tap('Progress');
+    await app.tap(figure);
+    await app.expectTasks(titles);
+  }
+});
+
+test.describe('the task editor', () => {
+  async function editing(device, project, fields) {
+    const task = await project.post('/tasks', { title: 'Deck', ...fields });
+    const app = await inWork(device, project);
+    await app.tap(app.row('Deck'));
+    return { app, path: `/tasks/${task.id}` };
+  }
+
+  test('sets each field, keeps a checklist, and lists the history', async ({ device, project }) => {
+    await project.post('/milestones', { title: 'Seed' });
+    const { app, path } = await editing(device, project, {
+      notes: 'See https://example.com/deck. javascript:alert(1)',
+    });
+    await expect(app.page.getByRole('link')).toHaveText(['https://example.com/deck']);
+    for (const [chip, choice] of [
+      [/^Status/, 'Doing'],
+      ['Priority', 'High'],
+      ['Milestone', 'Seed'],
+      ['Assignee', 'Maya Chen'],
+      ['Estimate', '45 m'],
+      ['Repeat', 'Every Wednesday'],
+    ]) {
+      await app.tap(chip);
+      await app.choose(choice);
+    }
+    await app.tap('Plan a day');
+    await app.tap(/^Tomorrow/);
+    await app.field('Add an item').fill('Numbers');
+    await app.page.keyboard.press('Enter');
+    await app.tap(app.checkbox('Numbers'));
+    await expectOnServer(project, '/checklist-items', 'done', [true]);
+    expect(await project.get(path)).toMatchObject({
+      status: 'doing',
+      priority: 'high',
+      assigneeId: project.user.id,
+      estimateMin: 45,
+      repeat: 'weekly:wed',
+      dueDate: '2027-01-06',
+    });
+    await app.tap('History');
+    await expect(app.text('Maya Chen changed the priority of “Deck”')).toBeVisible();
+    await expect(app.text('Maya Chen planned “Deck” for Jan 7')).toBeVisible();
+  });
+
+  test('keeps my typing through a teammate’s edit, and sends only what I changed', async ({
+    device,
+    project,
+    server,
+  }) => {
+    const sam = await join(server, project, 'member');
+    const { app, path } = await editing(device, project);
+    await app.field('Notes').fill('Half a thought');
+    await sam.patch(path, { title: 'Seed deck', notes: 'Sam’s notes', priority: 'high' });
+    await expect(app.field('Title')).toHaveValue('Seed deck');
+    await expect(app.field('Notes')).toHaveValue('Half a thought');
+    await app.page.goBack();
+    await expect
+      .poll(() => project.get(path))
+      .toMatchObject({ title: 'Seed deck', notes: 'Half a thought', priority: 'high' });
+    expect((await project.list('/activity'))[0].detail).toEqual({
+      changed: { notes: 'Half a thought' },
+      replaced: { notes: 'Sam’s notes' },
+    });
+  });
+
+  test('keeps my typing through a delete and a reload', async ({ device, project }) => {
+    const { app, path } = await editing(device, project);
+    await app.field('Notes').fill('Half a thought');
+    await project.delete(path);
+    await expect(app.text('This was deleted.')).toBeVisible();
+    await app.page.reload();
+    await expect(app.field('Notes')).toHaveValue('Half a thought');
+    await app.tap('Restore');
+    await expectOnServer(project, '/tasks', 'notes', ['Half a thought']);
+  });
+
+  test('says what is wrong with an empty or over-long title', async ({ device, project }) => {
+    const { app } = await editing(device, project);
+    for (const [title, message] of [
+      [' ', 'Title is required.'],
+      ['x'.repeat(201), 'Title can have at most 200 characters.'],
+    ]) {
+      await app.field('Title').fill(title);
+      await app.tap('Save');
+      await expect(app.page.getByRole('alert')).toHaveText(message);
+      await expect(app.field('Title')).toHaveValue(title);
+    }
+  });
+
+  test('asks whether deleting a repeating task skips it or stops it', async ({
+    device,
+    project,
+  }) => {
+    const { app } = await editing(device, project, { repeat: 'weekly:wed', dueDate: '2027-01-06' });
+    await app.tap('Delete');
+    await app.tap('Skip this one');
+    await expectOnServer(project, '/tasks', 'dueDate', ['2027-01-13']);
+    await app.tap('Delete');
+    await app.tap(/^Stop repeating/);
+    await expectOnServer(project, '/tasks', 'title', []);
+  });
+});
+
+test('completing a weekly task late offers the date that it passes over', async ({
+  device,
+  project,
+}) => {
+  await project.post('/tasks', { title: 'Review', repeat: 'weekly:mon', dueDate: '2026-12-28' });
+  const app = await device(project);
+  await app.tap(app.task('Review'));
+  await expect(app.text('Next: Mon, passing over Jan 4')).toBeVisible();
+  await app.tap('Add Jan 4');
+  await expectOnServer(project, '/tasks?status=todo', 'dueDate', ['2027-01-11', '2027-01-04']);
+});
+
+test('Recently deleted brings a task back', async ({ device, project }) => {
+  await project.delete(`/tasks/${(await project.post('/tasks', { title: 'Oops' })).id}`);
+  const app = await device(project);
+  await app.tap('Settings');
+  await app.tap('Recently deleted');
+  await app.tap('Restore Oops');
+  await expectOnServer(project, '/tasks', 'title', ['Oops']);
+});

@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from '../../server/test/support/apiClient.js';
+
+const exactly = (name) => ({ name, exact: typeof name === 'string' });
+
+/** The app in one browser page, driven by role and accessible name. */
+export class App {
+  taps = 0;
+
+  constructor(page) {
+    this.page = page;
+  }
+
+  button = (name) => this.page.getByRole('button', exactly(name));
+
+  field = (name) => this.page.getByRole('textbox', exactly(name));
+
+  checkbox = (name) => this.page.getByRole('checkbox', exactly(name));
+
+  heading = (name) => this.page.getByRole('heading', exactly(name));
+
+  text = (text) => this.page.getByText(text).filter({ visible: true });
+
+  /** The checkbox of a task's row. */
+  task = (title) => this.checkbox(`Complete ${title}`);
+
+  /** The part of a row that holds its title and meta line. */
+  row = (title) => this.button(new RegExp(`^${title}`)).last();
+
+  async tap(target) {
+    this.taps += 1;
+    await (
+      typeof target === 'string' || target instanceof RegExp ? this.button(target) : target
+    ).click();
+  }
+
+  choose = (name) => this.tap(this.page.getByRole('radio', { name }));
+
+  tab = (name) => this.tap(this.page.getByRole('tab', { name }));
+
+  async signIn({ email }) {
+    await this.field('Email').fill(email);
+    await this.field('Password').fill(PASSWORD);
+    await this.tap('Sign in');
+  }
+
+  async capture(text) {
+    await this.tap('Capture');
+    await this.field('Capture text').fill(text);
+    await this.page.keyboard.press('Enter');
+    await expect(this.text(/saved .*to the Inbox/i)).toBeVisible();
+    await this.tap('Close');
+  }
+
+  /** The names of the controls that start with `prefix`, from the top of the screen down, without it. */
+  namesFromTop(role, prefix) {
+    return this.page.getByRole(role, { name: new RegExp(`^${prefix}`) }).evaluateAll(
+      (controls, length) =>
+        controls
+          .map((control) => [control.getBoundingClientRect().top, control.ariaLabel.slice(length)])
+          .filter(([top]) => top > -1000)
+          .sort(([a], [b]) => a - b)
+          .map(([, name]) => name),
+      prefix.length,
+    );
+  }
+
+  expectTasks(titles) {
+    return expect.poll(() => this.namesFromTop('checkbox', 'Complete ')).toEqual(titles);
+  }
+
+  /** A real touch that moves by `dx` and `dy`, a step each frame. */
+  async drag(target, { dx = 0, dy = 0 }) {
+    await target.hover();
+    const box = await target.boundingBox();
+    const touch = await this.page.context().newCDPSession(this.page);
+    const pointAt = (share) => [
+      { x: box.x + box.width / 2 + dx * share, y: box.y + box.height / 2 + dy * share },
+    ];
+    const frame = () =>
+      this.page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+      );
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: pointAt(0) });
+    for (let step = 1; step <= 20; step += 1) {
+      await frame();
+      await touch.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: pointAt(Math.min(1, step / 16)),
+      });
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  /** Resolves once the app's files are cached, so that it can open with no network. */
+  installed() {
+    return this.page.waitForFunction(() => navigator.serviceWorker.controller);
+  }
+
+  async goOffline() {
+    await this.installed();
+    await this.page.context().setOffline(true);
+  }
+
+  goOnline() {
+    return this.page.context().setOffline(false);
+  }
+}
