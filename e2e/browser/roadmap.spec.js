@@ -15,7 +15,7 @@ test('a roadmap is built from the starter set, reordered by touch and by menu, a
   await app.tap('Use this roadmap');
   await expectRoadmap(app, ['Prototype', 'Private beta', 'Ready to launch']);
 
-  await app.drag(app.page.getByRole('img', { name: 'Drag Ready to launch' }), { dy: -205 });
+  await app.dragRow('Ready to launch', -205);
   await expectOnServer(project, '/milestones', 'title', [
     'Ready to launch',
     'Prototype',

@@ -218,7 +218,7 @@ test('a founder with 8 overdue tasks and a backlog plans the day in 12 taps', as
   for (const title of ['Late 4', 'Late 5']) await app.tap(`Tomorrow: ${title}`);
   for (const title of ['Late 6', 'Late 7']) await app.tap(`Next week: ${title}`);
   await expect(app.page.getByRole('listitem', { name: 'Mon: 2 h' })).toBeVisible();
-  await app.drag(app.page.getByRole('img', { name: 'Drag Late 2' }), { dy: -125 });
+  await app.dragRow('Late 2', -125);
   await expect(app.text('Plan reordered')).toBeVisible();
   await app.tap('Start the day');
   expect(app.taps + 1).toBeLessThanOrEqual(12);

@@ -92,6 +92,15 @@ export class App {
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
+  /** Drags a row by its handle, once the list has measured its rows and lets them be moved. */
+  async dragRow(title, dy) {
+    const handle = this.page.getByRole('img', { name: `Drag ${title}` });
+    await expect(
+      this.page.locator('[style*="position: absolute"]').filter({ has: handle }).last(),
+    ).toBeVisible();
+    await this.drag(handle, { dy });
+  }
+
   /** Resolves once the app's files are cached, so that it can open with no network. */
   installed() {
     return this.page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -41,13 +41,15 @@ export class TestPhone {
   #refreshToken;
   #withLock;
 
-  /** `adapter` replaces the real `server`, as the fake API does. */
-  static async signIn({ email }, { server, adapter }) {
+  /** It talks to a TestServer, through an axios `adapter`, or over HTTP to `serverUrl`. */
+  static async signIn({ email }, { server, adapter, serverUrl = 'http://server.test' }) {
     const phone = new TestPhone();
     phone.now = () => (server?.now() ?? Date.now()) + phone.clockError;
     phone.connection = {
-      serverUrl: 'http://server.test',
-      adapter: adapter ?? adapterOver((request) => phone.network(request, answerFrom(server))),
+      serverUrl,
+      adapter: server
+        ? adapterOver((request) => phone.network(request, answerFrom(server)))
+        : adapter,
       vault: {
         headers: {},
         read: async () => phone.#refreshToken,

@@ -149,6 +149,15 @@ describe('sync', () => {
     );
   });
 
+  test('writes made while the device’s clock stands still all arrive', async () => {
+    maya.now = () => TEST_NOON;
+    for (const title of ['One', 'Two']) {
+      await maya.add('task', { title });
+      await maya.sync();
+    }
+    assert.deepEqual(await serverTitles(), ['One', 'Two']);
+  });
+
   test('writes queued for a project that is not open are found after a restart', async () => {
     await maya.add('task', { title: 'Left behind' });
     maya.restart();

@@ -20,6 +20,7 @@ export class WriteQueue {
   #entries;
   #now;
   #tabId;
+  #lastPosition = 0;
 
   constructor({ shelf, now, newId }) {
     this.#shelf = shelf;
@@ -31,7 +32,10 @@ export class WriteQueue {
   /** Entries for `writes` that sort after those of `queue`, even if the clock was set back. */
   entriesFor(writes, queue, seenAt) {
     const now = this.#now();
-    const first = Math.max(now * 1000, queue.length > 0 ? parseInt(queue.at(-1).key, 10) + 1 : 0);
+    const lastQueued = queue.length > 0 ? parseInt(queue.at(-1).key, 10) : 0;
+    // A key is never used twice, or the last batch would claim its new write as already sent.
+    const first = Math.max(now * 1000, lastQueued + 1, this.#lastPosition + 1);
+    this.#lastPosition = first + writes.length;
     return writes.map((write, i) => ({
       key: this.keyAt(first + i),
       write,

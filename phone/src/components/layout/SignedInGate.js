@@ -21,7 +21,8 @@ function SignedIn({ active }) {
     // Reading the rest of the cache and syncing wait until the first screen has been drawn.
     function begin() {
       active.syncing.follow(projectId);
-      active.engine.loadSchemas();
+      // Only a head start: the first write loads them too, and reports it if that fails.
+      active.engine.loadSchemas().catch(() => {});
     }
     const idle = requestIdleCallback(begin, { timeout: 1000 });
     return () => {
