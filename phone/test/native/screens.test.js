@@ -87,7 +87,7 @@ test('a founder signs up and goes through the main screens', async () => {
   act(() => router.dismissAll());
 
   await press('Work', 'tab');
-  await press(/^Inbox/);
+  await press(/^Inbox, /);
   expect(await find('button', 'Convert: Book a room for demo day')).toBeOnTheScreen();
   await press('People', 'tab');
   await press(/Grace Obi/);

@@ -7,11 +7,15 @@ import { COLUMN_WIDTH, PAGE_PADDING, radius, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
+import { hideToast } from './toast';
 
 const useSheet = create(() => ({ content: null, count: 0 }));
 
-export const openSheet = (content) =>
+export function openSheet(content) {
+  // A message under the sheet could no longer be tapped.
+  hideToast();
   useSheet.setState(({ count }) => ({ content, count: count + 1 }));
+}
 
 export const closeSheet = () => useSheet.setState({ content: null });
 
