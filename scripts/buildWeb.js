@@ -1,12 +1,14 @@
 import { copyFileSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { writeIconSubset } from './iconSubset.js';
 import { EXPO_ENV, inRoot, run, step, tool } from './shell.js';
 import { filesUnder, stampOf } from './stamps.js';
 
 const INPUTS = [
   'package-lock.json',
   'scripts/buildWeb.js',
+  'scripts/iconSubset.js',
   'domain/src',
   ...['app', 'src', 'public', 'app.json', 'babel.config.cjs', 'metro.config.cjs'].map(
     (name) => `phone/${name}`,
@@ -51,9 +53,11 @@ export async function ensureWebBuilt() {
   if (stamp.isFresh) return;
   step('Building the web app. The first time takes a minute or two.');
   const draft = inRoot('phone/.expo/web-build');
+  const icons = inRoot('phone/icon-subset');
+  await writeIconSubset(icons);
   await run(...tool('expo/bin/cli', 'export', '--platform', 'web', '--output-dir', draft), {
     cwd: inRoot('phone'),
-    env: EXPO_ENV,
+    env: { ...EXPO_ENV, ICON_SUBSET: icons },
   });
   copyFileSync(
     inRoot('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'),

@@ -115,7 +115,6 @@ async function restore() {
   } else if (stored.deviceId !== useSession.getState().active?.engine.deviceId) {
     await activate({ ...stored, serverUrl });
   }
-  useSession.setState({ isRestored: true });
 }
 
 export function restoreSession() {

@@ -77,7 +77,12 @@ export class RecordView {
   table(type) {
     return entry(this.#tables, type, () => ({
       get: (id) => (isLive(this.get(type, id)) ? this.get(type, id) : undefined),
-      all: () => this.where(type),
+      all: () => [...entry(this.#records, type).values()].filter(isLive),
+      some: (test) => {
+        for (const record of entry(this.#records, type).values())
+          if (isLive(record) && test(record)) return true;
+        return false;
+      },
       withDeleted: () => [...entry(this.#records, type).values()],
       where: (field, value) => this.where(type, field, value),
       /** Live records by the key that `keyOf` gives them; a null key leaves a record out. */

@@ -1,7 +1,7 @@
 // How screens read the open project and the account.
 import { can, isLive } from '@startup-workspace/domain';
-import { useIsFocused } from 'expo-router';
-import { createContext, use, useSyncExternalStore } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 /** The signed-in user's `{ engine, client, syncing, preferences }`. */
@@ -17,11 +17,19 @@ export const useUserId = () => useActive().engine.user.id;
 
 export const useSyncStatus = (select) => useStore(useActive().engine.status, select);
 
-const never = () => () => {};
-
 /** A screen that is out of sight does no work on a change. It catches up when it is shown again. */
 function useTableOf({ view }, type) {
-  const subscribe = useIsFocused() ? view.subscribe : never;
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (redraw) => {
+      const stops = [
+        view.subscribe(() => navigation.isFocused() && redraw()),
+        navigation.addListener('focus', redraw),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [view, navigation],
+  );
   return useSyncExternalStore(subscribe, () => view.table(type));
 }
 

@@ -1,5 +1,5 @@
 import { ascending, folded, searcher } from '@startup-workspace/domain';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { openContact } from '@/navigation/destination';
 import { useCan, useIsWhole, useRecord, useTable } from '@/sync/hooks';
@@ -76,7 +76,8 @@ export function PeopleScreen() {
   const [query, setQuery] = useState('');
   const [chosenTag, setChosenTag] = useState(null);
   const canEdit = useCan('people.edit');
-  const contacts = byName(useTable('contact').all());
+  const table = useTable('contact');
+  const contacts = useMemo(() => byName(table.all()), [table]);
   const tags = [...new Set(contacts.flatMap((contact) => contact.tags))].sort();
   const tag = tags.includes(chosenTag) ? chosenTag : null;
   const searched = useDeferredValue(query);

@@ -1,8 +1,7 @@
-import { byDeadline, createWrite, outlookOf } from '@startup-workspace/domain';
+import { byDeadline, createWrite } from '@startup-workspace/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCalendar } from '@/device/clock';
 import { newId } from '@/device/ids';
 import { goBack } from '@/navigation/destination';
 import { useCan, useProjectScope, useRecord, useTable } from '@/sync/hooks';
@@ -24,6 +23,7 @@ import { BurnUp } from './BurnUp';
 import { LinkTasksSheet } from './LinkTasksSheet';
 import { finishMilestone, openMilestoneMenu } from './milestoneMenu';
 import { HealthBadge, MilestoneStanding } from './MilestoneStanding';
+import { useOutlook } from './useRoadmap';
 
 const COMPONENTS = { header: SectionHeader, task: TaskRow };
 
@@ -74,7 +74,7 @@ function MilestoneDetail({ record }) {
     .where('milestoneId', record.id)
     .filter(({ kind }) => kind === 'task')
     .sort(byDeadline);
-  const milestone = { ...record, ...outlookOf(record, tasks, useCalendar()) };
+  const milestone = useOutlook(record);
   const open = tasks.filter(({ status }) => status !== 'done');
   const done = tasks.filter(({ status }) => status === 'done');
   const doneHeader = {

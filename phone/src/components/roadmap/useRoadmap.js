@@ -1,16 +1,31 @@
 import { byOrder, outlookOf } from '@startup-workspace/domain';
+import { useMemo } from 'react';
 import { useCalendar } from '@/device/clock';
 import { useTable } from '@/sync/hooks';
 
+const withOutlook = (milestone, tasks, calendar) => ({
+  ...milestone,
+  ...outlookOf(milestone, tasks.where('milestoneId', milestone.id), calendar),
+});
+
 /** The milestones in order, each with its progress, forecast and health. */
 export function useRoadmap() {
-  const calendar = useCalendar();
-  const tasks = useTable('task');
-  return useTable('milestone')
-    .all()
-    .sort(byOrder)
-    .map((milestone) => ({
-      ...milestone,
-      ...outlookOf(milestone, tasks.where('milestoneId', milestone.id), calendar),
-    }));
+  const [milestones, tasks, calendar] = [useTable('milestone'), useTable('task'), useCalendar()];
+  return useMemo(
+    () =>
+      milestones
+        .all()
+        .sort(byOrder)
+        .map((one) => withOutlook(one, tasks, calendar)),
+    [milestones, tasks, calendar],
+  );
+}
+
+/** The same for one milestone, if there is one. */
+export function useOutlook(milestone) {
+  const [tasks, calendar] = [useTable('task'), useCalendar()];
+  return useMemo(
+    () => milestone && withOutlook(milestone, tasks, calendar),
+    [milestone, tasks, calendar],
+  );
 }

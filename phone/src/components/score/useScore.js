@@ -1,29 +1,36 @@
 import { computeScore, daysEnding, scoreChange, TASK_WINDOW_DAYS } from '@startup-workspace/domain';
+import { useDeferredValue, useMemo } from 'react';
 import { useCalendar } from '@/device/clock';
 import { useTable } from '@/sync/hooks';
 
 const deadlineOf = (task) => task.dueDate;
-const onlyTasks = (task) => (task.kind === 'task' ? true : null);
 
+/** They follow a change a moment after the list does, so that a tap is answered first. */
 export function useScoreFacts() {
   const { today } = useCalendar();
-  const days = daysEnding(today, TASK_WINDOW_DAYS);
-  const tasks = useTable('task');
-  const followUps = useTable('followUp').all();
-  return {
-    milestones: useTable('milestone').all(),
-    tasks: days.flatMap((day) => tasks.group(deadlineOf, day)),
-    followUps,
-    activeSpans: useTable('activeSpan').all(),
-    hasWork: followUps.length > 0 || tasks.groups(onlyTasks).size > 0,
-  };
+  const tasks = useDeferredValue(useTable('task'));
+  const followUps = useDeferredValue(useTable('followUp'));
+  const [milestones, activeSpans] = [useTable('milestone'), useTable('activeSpan')];
+  return useMemo(
+    () => ({
+      milestones: milestones.all(),
+      tasks: daysEnding(today, TASK_WINDOW_DAYS).flatMap((day) => tasks.group(deadlineOf, day)),
+      followUps: followUps.all(),
+      activeSpans: activeSpans.all(),
+      hasWork: tasks.some(({ kind }) => kind === 'task') || followUps.some(() => true),
+    }),
+    [milestones, tasks, followUps, activeSpans, today],
+  );
 }
 
 /** The score on the device's days, its `change` since the last snapshot, and the `facts` behind it. */
 export function useScore() {
   const calendar = useCalendar();
   const facts = useScoreFacts();
-  const snapshots = useTable('scoreSnapshot').all();
-  const score = computeScore(facts, calendar);
-  return { score, facts, snapshots, change: scoreChange(score, snapshots, calendar.today) };
+  const snapshotTable = useTable('scoreSnapshot');
+  return useMemo(() => {
+    const score = computeScore(facts, calendar);
+    const snapshots = snapshotTable.all();
+    return { score, facts, snapshots, change: scoreChange(score, snapshots, calendar.today) };
+  }, [facts, snapshotTable, calendar]);
 }

@@ -1,8 +1,9 @@
 import { gainOf, recommend } from '@startup-workspace/domain';
 import { router } from 'expo-router';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { nowIso, useCalendar } from '@/device/clock';
-import { useAccountTable, useCan, useIsWhole, useTable } from '@/sync/hooks';
+import { useAccountTable, useCan, useIsWhole, useProjectScope, useTable } from '@/sync/hooks';
 import { radius } from '@/theme';
 import { changeWords, ScoreRing } from '../score/ScoreRing';
 import { Card } from '../ui/Card';
@@ -12,24 +13,27 @@ import { TextLink } from '../ui/TextLink';
 import { Touchable } from '../ui/Touchable';
 import { NextStep } from './NextStep';
 
-const milestoneOfTask = (task) => (task.kind === 'task' ? task.milestoneId : null);
-
-function useNextSteps(dayFacts, scoreFacts) {
+function useNextSteps(latestDayFacts, scoreFacts) {
   const calendar = useCalendar();
-  const tasks = useTable('task');
   const isWhole = useIsWhole();
-  const facts = {
-    ...dayFacts,
-    milestones: scoreFacts.milestones,
-    contacts: useTable('contact').all(),
-    dismissals: useAccountTable('dismissal').all(),
-    // Until all tasks are in, no milestone is called empty.
-    hasTasks: (id) => !isWhole || tasks.groups(milestoneOfTask).has(id),
-  };
-  return recommend(facts, calendar).map((step) => ({
-    ...step,
-    gain: gainOf(step, scoreFacts, calendar, nowIso()),
-  }));
+  const { view } = useProjectScope();
+  const [contacts, dismissals] = [useTable('contact'), useAccountTable('dismissal')];
+  const dayFacts = useDeferredValue(latestDayFacts);
+  return useMemo(() => {
+    const facts = {
+      ...dayFacts,
+      milestones: scoreFacts.milestones,
+      contacts: contacts.all(),
+      dismissals: dismissals.all(),
+      // Until all tasks are in, no milestone is called empty.
+      hasTasks: (id) =>
+        !isWhole || view.where('task', 'milestoneId', id).some(({ kind }) => kind === 'task'),
+    };
+    return recommend(facts, calendar).map((step) => ({
+      ...step,
+      gain: gainOf(step, scoreFacts, calendar, nowIso()),
+    }));
+  }, [dayFacts, scoreFacts, contacts, dismissals, isWhole, view, calendar]);
 }
 
 function NoSteps({ hasMilestones }) {

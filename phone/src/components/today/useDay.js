@@ -1,20 +1,19 @@
 // Today's facts from the indexes, so that their cost follows the day and not the size of the project.
 import { buildToday, isOpenTask } from '@startup-workspace/domain';
+import { useMemo } from 'react';
 import { useCalendar } from '@/device/clock';
 import { useTable, useUserId } from '@/sync/hooks';
 
 const openDeadline = (task) => (isOpenTask(task) ? task.dueDate : null);
-const completionDay = (task) => task.completedOn;
+const completionDay = (item) => item.completedOn;
+const isOfTheDay = (task, today) => task && (isOpenTask(task) || task.completedOn === today);
 
 function tasksOfDay(tasks, planItems, lastDay, today) {
   const found = new Map(tasks.groups(completionDay).get(today));
   for (const [deadline, group] of tasks.groups(openDeadline)) {
     if (deadline <= lastDay) for (const [id, task] of group) found.set(id, task);
   }
-  for (const { taskId } of planItems) {
-    const task = tasks.get(taskId);
-    if (task && isOpenTask(task)) found.set(taskId, task);
-  }
+  for (const { taskId } of planItems) found.set(taskId, tasks.get(taskId));
   return [...found.values()];
 }
 
@@ -22,17 +21,29 @@ function tasksOfDay(tasks, planItems, lastDay, today) {
 export function useDayFacts(lastDay) {
   const { today } = useCalendar();
   const userId = useUserId();
-  const planItems = useTable('planItem').where('userId', userId);
-  const memberIds = new Set(
-    useTable('membership')
-      .all()
-      .map(({ id }) => id),
-  );
-  const tasks = tasksOfDay(useTable('task'), planItems, lastDay ?? today, today);
-  return { userId, memberIds, planItems, tasks, followUps: useTable('followUp').all() };
+  const [tasks, plans, members, followUps] = [
+    useTable('task'),
+    useTable('planItem'),
+    useTable('membership'),
+    useTable('followUp'),
+  ];
+  return useMemo(() => {
+    const planItems = plans
+      .where('userId', userId)
+      .filter(({ taskId }) => isOfTheDay(tasks.get(taskId), today));
+    return {
+      userId,
+      memberIds: new Set(members.all().map(({ id }) => id)),
+      planItems,
+      tasks: tasksOfDay(tasks, planItems, lastDay ?? today, today),
+      followUps: [...followUps.where('status', 'open'), ...followUps.group(completionDay, today)],
+    };
+  }, [tasks, plans, members, followUps, userId, lastDay, today]);
 }
 
 export function useDay(lastDay) {
   const facts = useDayFacts(lastDay);
-  return { facts, sections: buildToday(facts, useCalendar()) };
+  const calendar = useCalendar();
+  const sections = useMemo(() => buildToday(facts, calendar), [facts, calendar]);
+  return { facts, sections };
 }

@@ -1,16 +1,30 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useColors } from '@/theme';
+import { StyleSheet, Text } from 'react-native';
+import { useToneStyle } from './Text';
+
+const { glyphMap, font } = MaterialCommunityIcons;
+const [fontFamily] = Object.keys(font);
+const styleOfSize = new Map();
+
+/** The app waits for this once, which spares every icon in a long list its own loading state. */
+export const loadIcons = () => MaterialCommunityIcons.loadFont();
+
+function styleOf(size) {
+  if (!styleOfSize.has(size)) {
+    styleOfSize.set(
+      size,
+      StyleSheet.create({ icon: { fontFamily, fontSize: size, width: size, userSelect: 'none' } })
+        .icon,
+    );
+  }
+  return styleOfSize.get(size);
+}
 
 /** Decoration only: the control around it carries the name. */
 export function Icon({ name, tone = 'muted', size = 22 }) {
-  const color = useColors()[tone];
   return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={color}
-      style={{ width: size }}
-    />
+    <Text aria-hidden allowFontScaling={false} style={[styleOf(size), useToneStyle(tone)]}>
+      {String.fromCodePoint(glyphMap[name])}
+    </Text>
   );
 }

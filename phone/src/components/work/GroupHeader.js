@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useCan } from '@/sync/hooks';
+import { useCan, useRecord } from '@/sync/hooks';
 import { MilestoneBar, progressWords } from '../roadmap/MilestoneStanding';
+import { useOutlook } from '../roadmap/useRoadmap';
 import { IconButton } from '../ui/IconButton';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
 export const startTask = (params = {}) => router.push({ pathname: '/new-task', params });
 
-export function GroupHeader({ title, count, milestone, preset }) {
+export function GroupHeader({ title, count, milestoneId, preset }) {
+  const milestone = useOutlook(useRecord('milestone', milestoneId));
   const canEdit = useCan('work.edit');
   return (
     <View style={styles.header}>

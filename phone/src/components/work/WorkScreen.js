@@ -1,27 +1,26 @@
-import { byDeadline, searchTasks, taskFilter } from '@startup-workspace/domain';
+import { countOf } from '@startup-workspace/domain';
 import { router } from 'expo-router';
-import { createContext, use, useDeferredValue, useState } from 'react';
+import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCalendar } from '@/device/clock';
-import { useCan, useIsWhole, useTable } from '@/sync/hooks';
+import { useCan, useIsWhole } from '@/sync/hooks';
 import { PAGE_PADDING } from '@/theme';
 import { Inbox } from '../capture/Inbox';
 import { Column } from '../layout/Page';
 import { VirtualList } from '../layout/VirtualList';
-import { useRoadmap } from '../roadmap/useRoadmap';
 import { TaskRow } from '../tasks/TaskRow';
 import { Loading } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { openMenu } from '../ui/menus';
 import { Fill, Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
+import { Text } from '../ui/Text';
 import { BulkBar } from './BulkBar';
 import { FilterBar } from './FilterBar';
 import { GroupHeader, startTask } from './GroupHeader';
 import { NoTasks } from './NoTasks';
 import { toggled } from './selection';
+import { useWorkList } from './useWorkList';
 import { useWorkView } from './useWorkView';
-import { workItems } from './workItems';
 
 /** `selected` is a set of ids while selecting, else null. */
 const Selection = createContext(null);
@@ -61,20 +60,12 @@ function openWorkMenu({ groupBy, canEdit, onChange, onSelect }) {
 }
 
 export function WorkScreen() {
-  const { today } = useCalendar();
   const [view, change] = useWorkView();
   const [query, setQuery] = useState('');
   const [selected, setSelected] = useState(null);
   const canEdit = useCan('work.edit');
   const isWhole = useIsWhole();
-  const milestones = useRoadmap();
-
-  // Each step is kept until its own inputs change, so a keystroke only filters what is already sorted.
-  const all = useTable('task').all();
-  const filtered = all.filter(taskFilter(view.filters, today)).sort(byDeadline);
-  const searched = useDeferredValue(query);
-  const tasks = searched.trim() ? filtered.filter(searchTasks(searched)) : filtered;
-  const items = workItems(tasks, { groupBy: view.groupBy, milestones, today });
+  const { tasks, items, hasTasks } = useWorkList(view, query);
 
   const toggle = (id) => setSelected((ids) => toggled(ids, id));
   function startSelecting() {
@@ -84,7 +75,7 @@ export function WorkScreen() {
   const footer =
     items.length === 0 ? (
       <NoTasks
-        hasTasks={all.some(({ kind }) => kind === 'task')}
+        hasTasks={hasTasks}
         query={query}
         filters={view.filters}
         onClearQuery={() => setQuery('')}
@@ -130,18 +121,25 @@ export function WorkScreen() {
               />
             </Row>
             <FilterBar view={view} onChange={change} />
+            {query.trim() !== '' && !view.showsInbox && (
+              <Text
+                role="status"
+                variant="meta"
+                numberOfLines={1}
+              >{`${countOf(tasks.length, 'task')} with “${query.trim()}”`}</Text>
+            )}
           </>
         )}
       </Column>
       {view.showsInbox ? (
-        <Inbox query={searched} />
+        <Inbox query={query} />
       ) : (
         <Selection value={{ selected, toggle: canEdit ? toggle : undefined }}>
           <VirtualList
             items={items}
             components={COMPONENTS}
             footer={footer}
-            showing={JSON.stringify([view, searched])}
+            showing={JSON.stringify([view, query])}
           />
         </Selection>
       )}

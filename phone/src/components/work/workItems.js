@@ -17,7 +17,7 @@ function groupsOf(groupBy, milestones, today) {
     ...milestones.map((milestone) => ({
       key: milestone.id,
       title: milestone.title,
-      milestone,
+      milestoneId: milestone.id,
       preset: { milestoneId: milestone.id },
     })),
     { key: 'none', title: 'No milestone', preset: {} },
