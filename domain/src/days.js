@@ -4,23 +4,26 @@ import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { lightFormat } from 'date-fns/lightFormat';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
 
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
 /** Local midnight of a day, for pickers and formatters. */
-export const dateOfDay = (day) => parseISO(day);
+export const dateOfDay = (day) => new Date(`${day}T00:00:00`);
 
-export const localDayOf = (instant) => lightFormat(new Date(instant), 'yyyy-MM-dd');
+export function localDayOf(instant) {
+  const date = new Date(instant);
+  return dayFrom(date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
 
 export const localCalendar = (today) => ({ today, dayOf: localDayOf });
 
 export const dayFrom = (year, month, date) =>
   `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
 
-export const isRealDay = (day) => !Number.isNaN(dateOfDay(day).getTime());
+export const isRealDay = (day) => isValid(parseISO(day));
 
 export const addDays = (day, count) => localDayOf(addDaysToDate(dateOfDay(day), count));
 

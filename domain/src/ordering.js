@@ -21,7 +21,14 @@ export const priorityRank = (task) => PRIORITIES.indexOf(task.priority);
 
 export const byOrder = ascending((record) => record.order, ...CREATION);
 
-export const byDeadline = ascending((task) => task.dueDate, priorityRank, ...CREATION);
+const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+
+// Written out, since it sorts whole projects.
+export const byDeadline = (a, b) =>
+  compareText(a.dueDate ?? '~', b.dueDate ?? '~') ||
+  (a.priority === b.priority ? 0 : priorityRank(a) - priorityRank(b)) ||
+  compareText(a.createdAt, b.createdAt) ||
+  compareText(a.id, b.id);
 
 export const byDueAt = ascending((followUp) => followUp.dueAt, ...CREATION);
 

@@ -142,16 +142,15 @@ export async function simulate({ server, maya, sam, phones }, seed) {
   }
 
   const { model } = world;
-  const say = (what) => `Seed ${seed}: ${what}`;
   assert.deepEqual(
     statesOf((await project.get('/changes')).records.task ?? []),
     model.tasks,
-    say('the server differs from the model'),
+    'The server differs from the model.',
   );
   const events = (await project.list('/activity?limit=1000')).filter(
     ({ targetType }) => targetType === 'task',
   );
-  assert.equal(events.length, model.accepted, say('each accepted write must have one event'));
+  assert.equal(events.length, model.accepted, 'Each accepted write must have one event.');
   for (const { phone, unsent, refused } of actors) {
     // From storage alone, so that the cache is checked too.
     phone.restart();
@@ -159,17 +158,17 @@ export async function simulate({ server, maya, sam, phones }, seed) {
     assert.deepEqual(
       statesOf(phone.scope.view.table('task').withDeleted()),
       model.tasks,
-      say('a phone differs from the model'),
+      'A phone differs from the model.',
     );
     assert.deepEqual(
       [unsent, phone.scope.replica.queue, phone.isSignedOut],
       [[], [], false],
-      say('every saved write must be sent'),
+      'Every saved write must be sent.',
     );
     assert.deepEqual(
       phone.notSaved.map(({ write }) => write.id),
       refused,
-      say('every refusal must be kept'),
+      'Every refusal must be kept.',
     );
   }
   return { accepted: model.accepted, refused: actors.flatMap(({ refused }) => refused).length };
@@ -180,7 +179,9 @@ export async function simulateSeeds(server, first, count) {
   const cast = await castOn(server);
   const total = { accepted: 0, refused: 0 };
   for (let seed = first; seed < first + count; seed += 1) {
-    const { accepted, refused } = await simulate(cast, seed);
+    const { accepted, refused } = await simulate(cast, seed).catch((cause) => {
+      throw new Error(`Seed ${seed} failed.`, { cause });
+    });
     total.accepted += accepted;
     total.refused += refused;
   }

@@ -247,10 +247,27 @@ describe('the device’s storage', () => {
     assert.ok(rewritten.reduce((bytes, [, value]) => bytes + value.length, 0) < 20_000);
   });
 
+  test('a kill at any point while the cache is being sorted anew loses no record', async () => {
+    await maya.scope.write(manyTasks(5, { dueDate: '2027-02-01' }));
+    await maya.sync();
+    const stored = new Map(maya.disk);
+    server.advance(30 * DAY);
+    for (let calls = 0; calls < 30; calls += 1) {
+      maya.disk = new Map(stored);
+      maya.restart();
+      maya.callsUntilKill = calls;
+      await maya.scope.load().catch(() => {});
+      maya.restart();
+      await maya.scope.load();
+      assert.equal(maya.titles().length, 5, `killed after ${calls} calls`);
+    }
+  });
+
   test('an unreadable cache is fetched again, and the queue survives it', async () => {
     await sharedTask();
     await sam.add('task', { title: 'Unsent' });
-    for (const key of sam.disk.keys()) if (/\/cache\/.+\//.test(key)) sam.disk.set(key, '{broken');
+    for (const key of sam.disk.keys())
+      if (/\/cache\/(first|rest)/.test(key)) sam.disk.set(key, '{broken');
     sam.restart();
     await sam.sync();
     assert.deepEqual(sam.titles(), ['Deck', 'Unsent']);

@@ -1,8 +1,9 @@
 // The server's records on the device. They are spread over many chunks, because Android reads at
 // most 2 MB a row and because a change should rewrite little. `first` chunks hold what Today needs.
 //
-// The index names each chunk's revision and is written last. Browser tabs share the storage, so a
-// tab reads the chunks that another has rewritten before it writes any itself.
+// A rewritten chunk gets a new key, and the index that names it is written last, so a kill at any
+// point leaves the old cache or the new. Browser tabs share the storage, so a tab reads the chunks
+// that another has rewritten before it writes any itself.
 import { neededFirst } from './neededFirst.js';
 import { byType, pairsOf } from './Replica.js';
 
@@ -16,6 +17,8 @@ function chunkName(tier, id) {
   for (let i = 0; i < id.length; i += 4) hash = (hash * 31 + id.charCodeAt(i)) % 65_521;
   return `${tier}${hash % BUCKETS[tier]}`;
 }
+
+const keyOf = (chunks, name) => `${name}.${chunks[name]}`;
 
 const positionOf = (cursor) => (cursor ? Number(cursor.split('.')[1]) : -1);
 
@@ -72,7 +75,7 @@ export class RecordCache {
     for (let start = 0; start < names.length; start += CHUNKS_PER_READ) {
       const keys = names
         .slice(start, start + CHUNKS_PER_READ)
-        .map((name) => `${index.generation}/${name}`);
+        .map((name) => keyOf(index.chunks, name));
       chunks.push(...(await this.#shelf.getMany(keys)).map(pairsOf));
     }
     return chunks;
@@ -163,20 +166,28 @@ export class RecordCache {
       chunks[name] = revision;
       const members = [...this.#members.get(name).values()];
       const pairs = members.map(([type, id]) => [type, this.#replica.serverRecord(type, id)]);
-      return [`${generation}/${name}`, byType(pairs)];
+      return [keyOf(chunks, name), byType(pairs)];
     });
-    await this.#shelf.setMany([
-      ...entries,
-      ['index', { ...this.#index, size: this.#homes.size, chunks }],
-    ]);
+    await this.#shelf.setMany(entries);
+    await this.#shelf.set('index', { ...this.#index, size: this.#homes.size, chunks });
 
-    const replaced = this.#storedGeneration;
+    const isReplacement = this.#storedGeneration !== generation;
+    const outdated = [...this.#dirty]
+      .filter((name) => name in this.#read)
+      .map((name) => keyOf(this.#read, name));
     this.#storedGeneration = generation;
     this.#read = chunks;
     this.#dirty.clear();
     this.#hasNews = false;
-    if (replaced && replaced !== generation) await this.#shelf.within(replaced).clear();
+    await (isReplacement ? this.sweep() : this.#shelf.remove(outdated));
     return true;
+  }
+
+  /** Removes chunks that the stored index does not name, such as those of a save that was cut short. */
+  async sweep() {
+    const { chunks } = (await this.#shelf.get('index')) ?? EMPTY_INDEX;
+    const named = new Set(['index', ...Object.keys(chunks).map((name) => keyOf(chunks, name))]);
+    await this.#shelf.remove((await this.#shelf.keys()).filter((key) => !named.has(key)));
   }
 
   async clear() {

@@ -97,7 +97,10 @@ export class ScopeSync {
   load() {
     this.#loading ??= this.open().then(async () => {
       await this.held.read();
-      await this.#updateCache(() => this.#cache.refile());
+      await this.#updateCache(() => {
+        this.#cache.refile();
+        return this.#cache.sweep();
+      });
     });
     return this.#loading;
   }

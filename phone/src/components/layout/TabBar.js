@@ -1,5 +1,7 @@
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { TABS } from '@/navigation/tables';
+import { useIsWhole } from '@/sync/hooks';
 import { themedStyles } from '@/theme';
 import { CaptureButton } from '../capture/CaptureButton';
 import { useDueFollowUpCount } from '../people/dueFollowUps';
@@ -15,6 +17,16 @@ function FollowUpBadge() {
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const isWhole = useIsWhole();
+  // Work sorts the whole project when it first opens, so it does that while nothing else is going on.
+  const prepareWork = useEffectEvent(
+    () => state.history.length === 1 && state.index === 0 && navigation.preload('work'),
+  );
+  useEffect(() => {
+    const idle = isWhole && requestIdleCallback(() => prepareWork());
+    return () => idle && cancelIdleCallback(idle);
+  }, [isWhole]);
+
   const current = state.routes[state.index].name;
   function open(route) {
     // Tapping the current tab scrolls it to the top.

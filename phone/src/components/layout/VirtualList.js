@@ -1,10 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActive } from '@/sync/hooks';
 import { LIST_END_SPACE, PAGE_PADDING } from '@/theme';
 import { Column } from './Page';
+
+// Rows beyond the screen's edge are drawn only once the user scrolls, so that a new list shows sooner.
+const DRAW_AHEAD = { still: 0, scrolling: 400 };
 
 const keyOf = (item) => item.key;
 const kindOf = (item) => item.kind;
@@ -19,16 +23,23 @@ export function VirtualList({ items, components, header, footer, listRef, showin
   const ownRef = useRef(null);
   const list = listRef ?? ownRef;
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [scrolled, setScrolled] = useState(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, showing]);
+
+  // A screen that is prepared out of sight has no size for a list to fill.
+  const navigation = use(NavigationContext);
+  const [hasBeenShown, setHasBeenShown] = useState(() => navigation.isFocused());
+  useEffect(() => navigation.addListener('focus', () => setHasBeenShown(true)), [navigation]);
+  if (!hasBeenShown) return null;
 
   function refresh() {
     setIsRefreshing(true);
     syncing.syncNow().then(() => setIsRefreshing(false));
   }
-  function renderItem({ item: { kind, key: _key, ...itemProps } }) {
+  function renderItem({ item: { kind, key: _key, props: shared, ...own } }) {
     const Component = components[kind];
-    return <Component {...itemProps} />;
+    return <Component {...shared} {...own} />;
   }
   return (
     <Column role="main" style={styles.fill}>
@@ -40,6 +51,8 @@ export function VirtualList({ items, components, header, footer, listRef, showin
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        drawDistance={scrolled === showing ? DRAW_AHEAD.scrolling : DRAW_AHEAD.still}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(showing)}
         refreshing={isRefreshing}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
@@ -58,7 +71,7 @@ export const cardItems = (kind, records, props) =>
     id,
     first: index === 0,
     last: index === records.length - 1,
-    ...props,
+    props,
   }));
 
 const styles = StyleSheet.create({

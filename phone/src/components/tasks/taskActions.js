@@ -199,6 +199,14 @@ function taskActionsOf(scope, userId) {
   };
 }
 
+const actionsByScope = new WeakMap();
+
+/** One set for the project, shared by every row. */
 export function useTaskActions() {
-  return taskActionsOf(useProjectScope(), useUserId());
+  return sharedActions(useProjectScope(), useUserId());
+}
+
+function sharedActions(scope, userId) {
+  if (!actionsByScope.has(scope)) actionsByScope.set(scope, taskActionsOf(scope, userId));
+  return actionsByScope.get(scope);
 }

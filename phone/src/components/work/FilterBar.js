@@ -1,16 +1,17 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTable } from '@/sync/hooks';
-import { byField } from '@/sync/RecordView';
 import { PAGE_PADDING } from '@/theme';
 import { CountBadge } from '../ui/Badge';
 import { Chip } from '../ui/Chip';
 import { openChoice } from '../ui/menus';
 import { useFilterChoices } from './useFilterChoices';
 
+const inInbox = (task) => task.status === 'inbox' || null;
+
 export function FilterBar({ view, onChange }) {
   const { filters, showsInbox } = view;
   const choices = useFilterChoices(filters);
-  const inboxCount = useTable('task').groups(byField('status')).get('inbox')?.size ?? 0;
+  const inboxCount = useTable('task').groups(inInbox).get(true)?.size ?? 0;
   const choose = ({ key, name, options }) =>
     openChoice({
       title: name,

@@ -1,6 +1,6 @@
 import { countOf } from '@startup-workspace/domain';
 import { router } from 'expo-router';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCan, useIsWhole } from '@/sync/hooks';
 import { PAGE_PADDING } from '@/theme';
@@ -67,7 +67,13 @@ export function WorkScreen() {
   const isWhole = useIsWhole();
   const { tasks, items, hasTasks } = useWorkList(view, query);
 
-  const toggle = (id) => setSelected((ids) => toggled(ids, id));
+  const selection = useMemo(
+    () => ({
+      selected,
+      toggle: canEdit ? (id) => setSelected((ids) => toggled(ids, id)) : undefined,
+    }),
+    [selected, canEdit],
+  );
   function startSelecting() {
     change({ showsInbox: false });
     setSelected(new Set());
@@ -134,7 +140,7 @@ export function WorkScreen() {
       {view.showsInbox ? (
         <Inbox query={query} />
       ) : (
-        <Selection value={{ selected, toggle: canEdit ? toggle : undefined }}>
+        <Selection value={selection}>
           <VirtualList
             items={items}
             components={COMPONENTS}
