@@ -1,6 +1,7 @@
 // What a tap means, as writes. Callers run them through `applyWrite`.
 import { addDays, nextWeekday, weekdayOf } from './days.js';
 import { planItemId } from './ids.js';
+import { laterOf } from './ordering.js';
 import { isMine } from './today.js';
 
 export const DISMISSAL_DAYS = 7;
@@ -36,6 +37,16 @@ export function snoozeTaskWrites(task, until, planItem, person) {
     ...(mine ? [updateWrite('task', task.id, { snoozedUntil: until })] : []),
     ...(planItem || !mine ? [planWrite(person.userId, task.id, until)] : []),
   ];
+}
+
+/** A new deadline ends a snooze. If the snooze had carried my plan past that deadline, the plan comes back too. */
+export function editTaskWrites(task, fields, planItem, today) {
+  const movedWithSnooze = planItem && planItem.date === task.snoozedUntil && planItem.date > today;
+  const comesBack = movedWithSnooze && fields.dueDate && fields.dueDate < planItem.date;
+  const plan = comesBack
+    ? [planWrite(planItem.userId, task.id, laterOf(today, fields.dueDate))]
+    : [];
+  return [updateWrite('task', task.id, fields), ...plan];
 }
 
 /** Brings a task that was put off back to Today. */

@@ -17,4 +17,5 @@ export const LIMITS = {
   bodyBytes: 1_000_000,
   importBytes: 5_000_000,
   importRows: 10_000,
+  importChecklistItems: 20_000,
 };

@@ -2,11 +2,27 @@
 import { createWrite, deleteWrite, restoreWrite, updateWrite } from './actions.js';
 import { can } from './permissions.js';
 import { isLive, RECORD_TYPES } from './recordTypes.js';
-import { sameValue } from './writes/merge.js';
+import { editTimeOf, sameValue } from './writes/merge.js';
 
-/** Whether a record that a phone holds has something that the server's version lacks. */
-export const isNewerThan = (held, current) =>
-  current ? held.updatedAt > current.updatedAt : isLive(held);
+const valuesOf = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+
+/**
+ * What a phone's copy of a record has that the `restored` server's version lacks, or null. Fields
+ * are compared one by one, since others may have been edited on the server after the restore. The
+ * answer is the record as `shown`, with `replaces`: the server's values of the fields that are newer.
+ */
+export function newerPart(known, shown, restored, editable) {
+  if (!restored) return isLive(known) ? shown : null;
+  if (isLive(known) !== isLive(restored) && known.updatedAt <= restored.updatedAt) return null;
+  const newer = Object.keys(editable ?? {}).filter(
+    (name) =>
+      !sameValue(known[name], restored[name]) && editTimeOf(restored, name) <= known.updatedAt,
+  );
+  const isNewer = isLive(known) !== isLive(restored) || (isLive(known) && newer.length > 0);
+  return isNewer
+    ? { ...shown, replaces: valuesOf(restored, newer), wasDeleted: !isLive(restored) }
+    : null;
+}
 
 function mayRescue(type, record, { userId, role }) {
   const { ops, permission, personal, author } = RECORD_TYPES[type];
@@ -15,38 +31,47 @@ function mayRescue(type, record, { userId, role }) {
   return (!permission || can(role, permission)) && (!personal || record[author] === userId);
 }
 
-function writesFor(type, held, current, { editable, fixed }, find) {
-  const valuesOf = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
-  if (!current) {
-    const fields = valuesOf(held, Object.keys({ ...editable, ...fixed }));
-    if (fields.assigneeId && !isLive(find('membership', fields.assigneeId)))
-      fields.assigneeId = null;
-    return isLive(held) ? [createWrite(type, held.id, fields)] : [];
+function creationOf(type, held, { editable, fixed }, find, userId) {
+  const fields = valuesOf(held, Object.keys({ ...editable, ...fixed }));
+  if ('assigneeId' in fields) {
+    // The sender becomes the author, so a teammate's own task is assigned to them to stay on their Today.
+    const assigneeId = fields.assigneeId ?? (held.createdBy === userId ? null : held.createdBy);
+    fields.assigneeId = isLive(find('membership', assigneeId)) ? assigneeId : null;
   }
-  if (!isLive(held)) return held.deletion && isLive(current) ? [deleteWrite(type, held.id)] : [];
+  return createWrite(type, held.id, fields);
+}
 
-  const differing = Object.keys(editable).filter((name) => !sameValue(held[name], current[name]));
+function changesTo(type, held, current) {
+  if (!held.replaces) return [];
+  if (!isLive(held)) return held.deletion && isLive(current) ? [deleteWrite(type, held.id)] : [];
+  if (!isLive(current) && !(held.wasDeleted && current.deletion)) return [];
+  const untouchedSince = Object.keys(held.replaces).filter(
+    (name) =>
+      sameValue(current[name], held.replaces[name]) && !sameValue(current[name], held[name]),
+  );
   return [
-    ...(current.deletion ? [restoreWrite(type, held.id)] : []),
-    ...(differing.length > 0 ? [updateWrite(type, held.id, valuesOf(held, differing))] : []),
+    ...(isLive(current) ? [] : [restoreWrite(type, held.id)]),
+    ...(untouchedSince.length > 0
+      ? [updateWrite(type, held.id, valuesOf(held, untouchedSince))]
+      : []),
   ];
 }
 
 /**
- * The writes that send `held` records (by type) back. `find(type, id)` gives the server's record
- * now, and `recordFields` is RECORD_FIELDS. Creates come first, so that no update has to invent
- * the successor or Interaction that is being sent back anyway.
+ * The writes that send `held` records (by type, from `newerPart`) back. `find(type, id)` gives the
+ * server's record now, and `recordFields` is RECORD_FIELDS. Creates come first, so that no update has
+ * to invent the successor or Interaction that is being sent back anyway.
  */
 export function rescueWrites(held, find, person, recordFields) {
-  const writes = Object.keys(RECORD_TYPES).flatMap((type) =>
-    (held[type] ?? [])
-      .filter(
-        (record) => mayRescue(type, record, person) && isNewerThan(record, find(type, record.id)),
-      )
-      .flatMap((record) =>
-        writesFor(type, record, find(type, record.id), recordFields[type], find),
-      ),
-  );
-  const isCreate = ({ op }) => op === 'create';
-  return [...writes.filter(isCreate), ...writes.filter((write) => !isCreate(write))];
+  const creates = [];
+  const changes = [];
+  for (const type of Object.keys(RECORD_TYPES)) {
+    for (const record of (held[type] ?? []).filter((one) => mayRescue(type, one, person))) {
+      const current = find(type, record.id);
+      if (current) changes.push(...changesTo(type, record, current));
+      else if (isLive(record))
+        creates.push(creationOf(type, record, recordFields[type], find, person.userId));
+    }
+  }
+  return [...creates, ...changes];
 }

@@ -8,6 +8,7 @@ import {
   completeWrite,
   dayProgress,
   deleteWrite,
+  editTaskWrites,
   overdueText,
   planWrite,
   recommend,
@@ -141,4 +142,39 @@ test('nothing is in two sections, and no open due task of mine is in none', () =
     },
     100,
   );
+});
+
+test('moving the deadline to today brings back a planned task that was snoozed', () => {
+  const project = new MemoryScope();
+  const { id } = project.add('task', { title: 'Call' });
+  project.write(planWrite(project.maya, id, TODAY));
+  snooze(project, project.get('task', id), '2027-01-11');
+  for (const write of editTaskWrites(
+    project.get('task', id),
+    { dueDate: TODAY },
+    planItemOf(project, { id }),
+    TODAY,
+  ))
+    project.write(write);
+  assert.deepEqual(todayOf(project), { plan: ['Call'] });
+});
+
+test('an offline reorder of my plan holds though one task was moved to another day meanwhile', () => {
+  const project = new MemoryScope();
+  const [a, b, c] = ['A', 'B', 'C'].map(
+    (title) =>
+      project.write(planWrite(project.maya, project.add('task', { title }).id, TODAY)).record,
+  );
+  project.write(planWrite(project.maya, b.taskId, '2027-01-07'), { at: '2027-01-06T15:00:00Z' });
+  project.write(reorderWrite('planItem', [c.id, a.id, b.id]), { at: '2027-01-06T14:00:00Z' });
+  assert.deepEqual(todayOf(project), { plan: ['C', 'A'] });
+});
+
+test('undoing a deadline edit keeps a teammate’s later snooze', () => {
+  const project = new MemoryScope();
+  const { id } = project.add('task', { title: 'Call', dueDate: '2027-01-05' });
+  const { undo } = project.write(updateWrite('task', id, { dueDate: TODAY }));
+  project.write(updateWrite('task', id, { snoozedUntil: '2027-01-11' }), { by: project.sam });
+  const { dueDate, snoozedUntil } = project.write(undo).record;
+  assert.deepEqual([dueDate, snoozedUntil], ['2027-01-05', '2027-01-11']);
 });

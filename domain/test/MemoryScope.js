@@ -36,7 +36,7 @@ export class MemoryScope {
       .sort((a, b) => a - b)
       .at(-1);
 
-  count = (type) => this.where(type).length;
+  count = (...query) => this.where(...query).length;
 
   takenElsewhere = () => false;
 

@@ -8,7 +8,7 @@ export class SyncModel {
   accepted = 0;
 
   /** Answers whether the server should accept the write. */
-  arrive({ op, id, fields, ifStill }, time) {
+  arrive({ op, id, fields, ifStill, isUndo }, time, userId) {
     const task = this.#tasks.get(id);
     const isAccepted =
       op === 'create' ? !task : Boolean(task) && !(op === 'update' && task.isDeleted);
@@ -23,20 +23,27 @@ export class SyncModel {
         ...fields,
       };
       this.#tasks.set(id, { values, times: {}, isDeleted: false });
-    } else if (op === 'update') this.#edit(task, fields, ifStill, time);
-    else task.isDeleted = op === 'delete';
+    } else if (op === 'update') {
+      this.#edit(task, fields, ifStill, time, userId);
+      task.finisher = task.values.status === 'done' ? (task.finisher ?? userId) : undefined;
+    } else if (op === 'delete' && !task.isDeleted) {
+      Object.assign(task, { isDeleted: true, deleter: userId, deletedAt: time });
+    } else if (op === 'restore' && time >= task.deletedAt && (!isUndo || task.deleter === userId)) {
+      task.isDeleted = false;
+    }
     return true;
   }
 
-  #edit({ values, times }, fields, ifStill = {}, time) {
-    const holds = (name) => !(name in ifStill) || same(values[name], ifStill[name]);
+  #edit({ values, times, finisher }, fields, ifStill, time, userId) {
+    const holds = (name) => !(name in (ifStill ?? {})) || same(values[name], ifStill[name]);
     const wins = (name) => time >= (times[name] ?? 0);
     for (const name of ['title', 'notes', 'priority']) {
       if (name in fields && holds(name) && wins(name))
         [values[name], times[name]] = [fields[name], time];
     }
 
-    if (!holds('status') || !holds('completedOn')) return;
+    if (!holds('status') || !holds('completedOn') || (ifStill && finisher && finisher !== userId))
+      return;
     if (!('status' in fields)) {
       // The Undo of a second completion carries only the date.
       if (!('completedOn' in fields) || !wins('status')) return;

@@ -75,8 +75,10 @@ export class TestPhone {
   }
 
   #storage() {
+    let isKilled = false;
     const step = () => {
-      if ((this.callsUntilKill -= 1) < 0) throw new Error('Killed');
+      isKilled ||= (this.callsUntilKill -= 1) < 0;
+      if (isKilled) throw new Error('Killed');
     };
     // Entry by entry, as on iOS, so that a kill can leave half of a write.
     const each = (change) => async (items) => {

@@ -72,7 +72,7 @@ class Actor {
         [write.op, write.id],
         'Writes must arrive in the order of the taps.',
       );
-      if (!this.model.arrive(write, time)) this.refused.push(write.id);
+      if (!this.model.arrive(write, time, this.phone.user.id)) this.refused.push(write.id);
     }
   }
 
@@ -115,7 +115,10 @@ class Actor {
       if (!EXPECTED_FAILURES.test(error.message)) throw error;
     }
     phone.isDiskFull = false;
-    if (isKilled) phone.restart();
+    if (!isKilled) return;
+    phone.restart();
+    // Undo is offered on screen, so it does not outlive the app.
+    this.undos = [];
   }
 }
 

@@ -177,6 +177,31 @@ describe('sync', () => {
     assert.ok(![...sam.disk.values()].some((value) => value.includes('Deck')));
   });
 
+  test('losing access to a project that is not open clears it too', async () => {
+    await sharedTask();
+    await project.delete(`/memberships/${sam.user.id}`);
+    sam.restart();
+    await sam.engine.account.pull();
+    await sam.engine.clearLostProjects();
+    assert.ok(![...sam.disk.values()].some((value) => value.includes('Deck')));
+  });
+
+  test('my offline Undo takes back neither a teammate’s delete nor their completion', async () => {
+    const [deleted, done] = [
+      await sharedTask(),
+      await sharedTask({ title: 'Weekly', repeat: 'weekly:wed', dueDate: '2027-01-06' }),
+    ];
+    const writes = [deleteWrite('task', deleted), completeWrite('task', done, '2027-01-06')];
+    await maya.scope.write(writes);
+    await maya.sync();
+    await sam.scope.write(await sam.scope.write(writes));
+    await sam.sync();
+    assert.deepEqual(
+      (await project.list('/tasks')).map(({ title, status }) => `${title} ${status}`),
+      ['Weekly done', 'Weekly todo'],
+    );
+  });
+
   test('leaving is not reported as unsaved, even if its reply is lost', async () => {
     await sam.add('task', { title: 'Last words' });
     await sam.scope.write([deleteWrite('membership', sam.user.id)]);

@@ -101,3 +101,35 @@ test('a project made after the backup is founded again by its owner’s phone', 
     [['Queued: todo', 'Sent: todo'], []],
   );
 });
+
+test('edits made after the restore, mine or a teammate’s, cost no lost field and are not overwritten', async (t) => {
+  const { server, project, maya, sam } = await setUp(t);
+  const id = await maya.add('task', { title: 'Old name' });
+  await maya.sync();
+  const restore = await backUp(server);
+  await maya.editTask(id, { title: 'New name', notes: 'Lost notes', estimateMin: 30 });
+  await sam.add('task', { title: 'Sam’s own' });
+  for (const phone of [sam, maya]) await phone.sync();
+  await restore();
+
+  await project.patch(`/tasks/${id}`, { estimateMin: 60 });
+  await maya.editTask(id, { priority: 'high' });
+  await maya.sync();
+  await maya.scope.held.sendBack();
+  await maya.sync();
+  const [{ title, notes, estimateMin, priority }, sams] = await project.list('/tasks');
+  assert.deepEqual([title, notes, estimateMin, priority], ['New name', 'Lost notes', 60, 'high']);
+  assert.equal(sams.assigneeId, sam.user.id);
+});
+
+test('a phone that was behind the backup offers nothing', async (t) => {
+  const { server, project, maya } = await setUp(t);
+  const id = await maya.add('task', { title: 'Old name' });
+  await maya.sync();
+  await project.patch(`/tasks/${id}`, { title: 'New name' });
+  await (
+    await backUp(server)
+  )();
+  await maya.sync();
+  assert.deepEqual([maya.titles(), await maya.scope.held.writes()], [['New name'], []]);
+});

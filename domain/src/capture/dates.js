@@ -6,7 +6,7 @@ import {
   wordAfter,
 } from './context.js';
 import { datePhraseAt } from './datePhrases.js';
-import { MEASURES } from './vocabulary.js';
+import { CONTINUATIONS, MEASURES } from './vocabulary.js';
 import { phraseAt } from './words.js';
 
 /** How many words at `index` are a leading by, on or due. */
@@ -26,6 +26,10 @@ function isOtherWord(words, index) {
   return isName || (word.key !== 'mon' && Boolean(after) && !/^([#@!~\d]|at$)/.test(after.key));
 }
 
+/** A measure or a plural, as in "1/2 day" and "3/10 testers". */
+const isCounted = (key = '') =>
+  MEASURES.has(key) || (/^[a-z]{2,}[^su]s$/.test(key) && !CONTINUATIONS.has(key));
+
 function isDeadline(words, start, index, phrase) {
   const end = index + phrase.length;
   const lead = words[start].key;
@@ -36,7 +40,7 @@ function isDeadline(words, start, index, phrase) {
   if (phrase.canBePast && words[start].inPast) return false;
   if (phrase.isSlashed) {
     const isRatio =
-      MEASURES.has(wordAfter(words, end)?.key) ||
+      isCounted(wordAfter(words, end)?.key) ||
       /^(rated|scored?|part|step|page|slide)$/.test(words[index - 1]?.key);
     return (
       !isRatio && (hasLead || words[index - 1]?.key === 'the' || !isBeingDescribed(words, index))

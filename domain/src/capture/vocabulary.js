@@ -44,7 +44,7 @@ export const OCCASIONS = setOf(
 
 /** What follows a fraction or a rating, as in "1/2 day" and "4/5 stars". */
 export const MEASURES = setOf(
-  'of day hour inch cup mile star stars rating score split done complete users customers people',
+  'of day hour inch cup mile star rating score split done complete people',
 );
 
 export const NUMBER_WORDS = [

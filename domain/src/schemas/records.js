@@ -70,7 +70,7 @@ export const RECORD_FIELDS = {
       occurrenceOn: optional(day('Occurrence date')),
     },
     fixed: { source: choice('Source', choices.TASK_SOURCES).default('phone') },
-    derived: { createdBy: z.string() },
+    derived: { createdBy: z.string(), completedBy: z.string().nullable() },
   },
   planItem: {
     editable: { date: day('Date'), order },

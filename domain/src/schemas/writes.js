@@ -59,7 +59,8 @@ export function parseWrite(write, scope) {
   if (op === 'reorder') return { type, op, ...parse(reorderSchema, write) };
 
   const { id } = parse(idSchema, write);
-  if (op === 'delete' || op === 'restore') return { type, op, id };
+  if (op === 'delete') return { type, op, id };
+  if (op === 'restore') return { type, op, id, isUndo: write.isUndo === true };
 
   const { id: _sameId, ...fields } = parse(FIELD_SCHEMAS[type][op], write.fields);
   const ifStill =

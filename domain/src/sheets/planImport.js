@@ -60,6 +60,14 @@ export function planImport(rows, context) {
   const { records, unread, isTodoist } = readTable(rows);
   if (records.length > LIMITS.importRows) throw tooManyRows();
   const { drafts, sections } = (isTodoist ? readTodoist : readPlainSheet)(records, context);
+  if (
+    drafts.reduce((sum, { checklist }) => sum + checklist.length, 0) > LIMITS.importChecklistItems
+  ) {
+    throw new Refusal(
+      'limit',
+      `A file can have at most ${numberText(LIMITS.importChecklistItems)} checklist items.`,
+    );
+  }
   const findMember = memberFinder(context.members);
   const milestones = milestoneFinder(context);
   for (const section of sections) milestones.find(section);

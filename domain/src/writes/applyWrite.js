@@ -18,7 +18,7 @@ import {
   afterInteractionChange,
   impliedFollowUpFields,
 } from './peopleRules.js';
-import { count, get, takenElsewhere, where } from './reads.js';
+import { count, get, takenElsewhere } from './reads.js';
 import { namedRecords, nextOrder, reorder } from './reorder.js';
 import { afterTaskChange, impliedTaskFields, settledTask } from './taskRules.js';
 import { afterMembershipChange, afterProjectChange } from './teamRules.js';
@@ -59,23 +59,25 @@ function* requireTarget({ type, id }, { actorId }) {
 function* requireRoom(type, record) {
   const { limit, parent, noun } = RECORD_TYPES[type];
   if (!limit) return;
-  const used = parent
-    ? (yield where(type, parent.field, record[parent.field])).length
-    : yield count(type);
+  const used = yield count(type, parent?.field, record[parent?.field]);
   if (used < limit) return;
   const most = `${limit.toLocaleString('en-US')} ${noun}s`;
   throw new Refusal('limit', `A ${parent?.type ?? 'project'} can have at most ${most}.`);
 }
 
-function* preparedFields(type, fields, current, { at, dayOf }) {
-  const linked = yield* withCheckedLinks(type, fields);
-  const implied = TYPE_RULES[type]?.implied?.(linked, current);
+function* preparedFields({ type, fields, ifStill }, current, { at, dayOf, actorId }) {
+  const wanted = ifStill ? stillUndoable(current, fields, ifStill, actorId) : fields;
+  const linked = yield* withCheckedLinks(type, wanted);
+  // An Undo names every field that it takes back.
+  const implied = !ifStill && TYPE_RULES[type]?.implied?.(linked, current);
   return withCompletion({ ...linked, ...implied }, dayOf(at));
 }
 
-function edit(type, before, fields, at) {
+const settled = (type, record, actorId) => TYPE_RULES[type]?.settled?.(record, actorId) ?? record;
+
+function edit(type, before, fields, { at, actorId }) {
   const { record, lost } = mergeEdit(before, fields, at);
-  const after = TYPE_RULES[type]?.settled?.(record) ?? record;
+  const after = settled(type, record, actorId);
   return { before, after, ...describeEdit(type, before, after, fields, lost) };
 }
 
@@ -93,27 +95,24 @@ const OPS = {
         throw new Refusal('exists', `A ${noun} with this id already exists.`);
       }
     }
-    const fields = yield* preparedFields(type, write.fields, undefined, context);
+    const fields = yield* preparedFields(write, undefined, context);
     if (author) fields[author] = actorId;
     if (ordering) fields.order ??= yield* nextOrder(type, fields);
 
     // A record with a derived id is set rather than made: every create counts as an edit of it.
     if (idOf) {
       const revived = existing?.deletedAt <= at ? undeleted(existing) : existing;
-      return edit(type, revived ?? newRecord(id, {}, at), fields, at);
+      return edit(type, revived ?? newRecord(id, {}, at), fields, context);
     }
     yield* requireRoom(type, fields);
-    return { after: newRecord(id, fields, at), verb: 'created' };
+    return { after: settled(type, newRecord(id, fields, at), actorId), verb: 'created' };
   },
 
   *update(write, context) {
     const record = yield* requireTarget(write, context);
     if (record.deletedAt) throw wasDeleted(write.type);
-    const wanted = write.ifStill
-      ? stillUndoable(record, write.fields, write.ifStill)
-      : write.fields;
-    const fields = yield* preparedFields(write.type, wanted, record, context);
-    return edit(write.type, record, fields, context.at);
+    const fields = yield* preparedFields(write, record, context);
+    return edit(write.type, record, fields, context);
   },
 
   *delete(write, context) {
@@ -124,7 +123,10 @@ const OPS = {
 
   *restore(write, context) {
     const before = yield* requireTarget(write, context);
-    if (!before.deletedAt) return { before, after: before, verb: 'restored' };
+    // A restore made offline, or my Undo, must not reverse a delete that it never saw.
+    const isOfOtherDelete =
+      context.at < before.deletedAt || (write.isUndo && before.deletion?.by !== context.actorId);
+    if (!before.deletedAt || isOfOtherDelete) return { before, after: before, verb: 'restored' };
     yield* requireRoom(write.type, before);
     return { before, after: yield* restoreRecord(write.type, before, context), verb: 'restored' };
   },

@@ -18,6 +18,9 @@ export const sameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(
 /** `status` and `completedOn` move together, so they share a clock. */
 const clockOf = (field) => (field === 'completedOn' ? 'status' : field);
 
+/** When a field's winning edit was made; before any time, if it was never edited. */
+export const editTimeOf = (record, field) => record.fieldTimes?.[clockOf(field)] ?? '';
+
 /** Gives an edit of `status` the completion date that goes with it. */
 export function withCompletion(fields, today) {
   if (!('status' in fields)) return fields;
@@ -28,10 +31,12 @@ export function withCompletion(fields, today) {
 }
 
 /** The part of an Undo whose fields still hold the values that it takes back. */
-export function stillUndoable(record, fields, ifStill) {
+export function stillUndoable(record, fields, ifStill, actorId) {
   const movedOn = Object.keys(ifStill)
     .filter((field) => !sameValue(record[field], ifStill[field]))
     .map(clockOf);
+  // A teammate's completion has the same values as mine, but is not mine to take back.
+  if (record.completedBy && record.completedBy !== actorId) movedOn.push('status');
   return Object.fromEntries(
     Object.entries(fields).filter(([field]) => !movedOn.includes(clockOf(field))),
   );
@@ -43,7 +48,7 @@ export function mergeEdit(record, fields, at) {
   const lost = {};
   const fieldTimes = { ...record.fieldTimes };
   for (const [field, value] of Object.entries(fields)) {
-    if (at >= (record.fieldTimes?.[clockOf(field)] ?? '')) {
+    if (at >= editTimeOf(record, field)) {
       won[field] = value;
       fieldTimes[clockOf(field)] = at;
     } else {

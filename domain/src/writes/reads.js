@@ -10,8 +10,8 @@ export const where = (type, field, value) => ['where', type, field, value];
 /** The highest `order` among what `where` would answer; null if there are none. */
 export const lastOrder = (type, field, value) => ['lastOrder', type, field, value];
 
-/** How many live records the scope has. */
-export const count = (type) => ['count', type];
+/** How many records `where` would answer. */
+export const count = (type, field, value) => ['count', type, field, value];
 
 /** Whether another scope uses the id. */
 export const takenElsewhere = (type, id) => ['takenElsewhere', type, id];

@@ -30,6 +30,7 @@ export function* reorder(type, named, { at, save }) {
   const ids = new Set(named.map(({ id }) => id));
   const siblings = sparse ? [] : yield where(type, within, named[0][within]);
   const all = [...named, ...siblings.filter(({ id }) => !ids.has(id)).sort(byOrder)];
-  if (all.some((record) => record.fieldTimes?.order > at)) return;
+  // In a plan, moving one task to another day also sets its order, which must not undo the rest.
+  if (!sparse && all.some((record) => record.fieldTimes?.order > at)) return;
   all.forEach((record, order) => save(type, mergeEdit(record, { order }, at).record));
 }

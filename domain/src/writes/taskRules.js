@@ -22,9 +22,12 @@ export function impliedTaskFields(fields, current) {
   return implied;
 }
 
-/** A note stays in the Inbox, so one that a merge took out of it has become a task. */
-export const settledTask = (task) =>
-  task.kind === 'note' && task.status !== 'inbox' ? { ...task, kind: 'task' } : task;
+/** A note that a merge took out of the Inbox has become a task. The first to complete a task stays named. */
+export const settledTask = (task, actorId) => ({
+  ...task,
+  kind: task.status === 'inbox' ? task.kind : 'task',
+  completedBy: task.status === 'done' ? (task.completedBy ?? actorId) : null,
+});
 
 function* addSuccessor(task, { at, save }) {
   const id = successorId(task.id);
@@ -34,7 +37,7 @@ function* addSuccessor(task, { at, save }) {
 
   const { id: _id, fieldTimes: _times, ...inherited } = task;
   const dueDate = nextDeadline(task);
-  const fresh = { status: 'todo', completedOn: null, snoozedUntil: null };
+  const fresh = { status: 'todo', completedOn: null, completedBy: null, snoozedUntil: null };
   save('task', newRecord(id, { ...inherited, ...fresh, dueDate, occurrenceOn: dueDate }, at));
   for (const { id: itemId, text, order } of yield where('checklistItem', 'taskId', task.id)) {
     const fields = { taskId: id, text, order, done: false };

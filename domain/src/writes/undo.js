@@ -2,7 +2,7 @@ import { byOrder } from '../ordering.js';
 import { isLive } from '../recordTypes.js';
 import { sameValue } from './merge.js';
 
-const BOOKKEEPING = ['updatedAt', 'fieldTimes'];
+const BOOKKEEPING = ['updatedAt', 'fieldTimes', 'completedBy'];
 
 /**
  * The write that takes back `write`, or null if it changed nothing. `changes` is what `applyWrite`
@@ -19,16 +19,12 @@ export function undoOf(write, { record, changes }, previous) {
   const { id } = record;
   const before = previous(type, id);
   if (isLive(before) !== isLive(record)) {
-    return { type, id, op: isLive(record) ? 'delete' : 'restore' };
+    return isLive(record) ? { type, id, op: 'delete' } : { type, id, op: 'restore', isUndo: true };
   }
   const changed = Object.keys(record).filter(
     (field) => !BOOKKEEPING.includes(field) && !sameValue(before[field], record[field]),
   );
   if (changed.length === 0) return null;
-  // Setting a deadline clears the snooze unless the write names one, so the Undo names it.
-  if ('snoozedUntil' in record && changed.some((field) => field.startsWith('due'))) {
-    changed.push('snoozedUntil');
-  }
   const valuesOf = (source) => Object.fromEntries(changed.map((field) => [field, source[field]]));
   return { type, id, op: 'update', fields: valuesOf(before), ifStill: valuesOf(record) };
 }

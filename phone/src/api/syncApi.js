@@ -8,10 +8,10 @@ export const createSyncApi = ({ request, close }) => ({
 
   fetchFirstChanges: (scope) => request({ url: `${pathOf(scope)}/changes/first` }),
 
-  fetchChanges: (scope, { since, wait = 0, signal }) =>
+  fetchChanges: (scope, { since, wait = 0, fieldTimes, signal }) =>
     request({
       url: `${pathOf(scope)}/changes`,
-      params: { since: since ?? undefined, wait },
+      params: { since: since ?? undefined, wait, fieldTimes },
       timeout: REQUEST_TIMEOUT_MS + wait * 1000,
       signal,
     }),

@@ -1,5 +1,5 @@
 import {
-  isNewerThan,
+  newerPart,
   notFound,
   RECORD_TYPES,
   rescueWrites,
@@ -28,11 +28,20 @@ export class HeldRecords {
 
   /** Holds what the scope has that `restored`, a replica of the restored server, does not. */
   async keepNewerThan(restored) {
+    const { RECORD_FIELDS } = await this.#engine.loadSchemas();
     const { replica, view } = this.#scope;
     // As shown, with the queue laid over: a queued edit of a lost record has nowhere else to go.
     const newer = [...replica.serverRecords()]
-      .filter(([type, record]) => isNewerThan(record, restored.serverRecord(type, record.id)))
-      .map(([type, { id }]) => [type, view.get(type, id)]);
+      .map(([type, known]) => [
+        type,
+        newerPart(
+          known,
+          view.get(type, known.id),
+          restored.serverRecord(type, known.id),
+          RECORD_FIELDS[type].editable,
+        ),
+      ])
+      .filter(([, part]) => part);
     const newerIds = new Set(newer.map(([, { id }]) => id));
     const earlier = pairsOf((await this.#shelf.get('held')) ?? {}).filter(
       ([, { id }]) => !newerIds.has(id),

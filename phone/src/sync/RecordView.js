@@ -36,6 +36,7 @@ export class RecordView {
   #indexes = new Map();
   #tables = new Map();
   #staged = new Map();
+  #lastOrders = new Map();
   #listeners = new Set();
 
   get(type, id) {
@@ -47,14 +48,15 @@ export class RecordView {
   }
 
   lastOrder(type, field, value) {
-    return this.where(type, field, value).reduce(
-      (last, { order }) => Math.max(last ?? 0, order),
-      null,
+    // Kept until the staged changes end, so that planning many tasks scans the old plans once.
+    const known = entry(entry(this.#lastOrders, type), field);
+    return entry(known, field ? value : true, () =>
+      this.where(type, field, value).reduce((last, { order }) => Math.max(last ?? 0, order), null),
     );
   }
 
-  count(type) {
-    return this.#group(type, byField(), true).size;
+  count(type, field, value) {
+    return this.#group(type, byField(field), field ? value : true).size;
   }
 
   takenElsewhere() {
@@ -105,6 +107,10 @@ export class RecordView {
     const staged = entry(this.#staged, type);
     if (!staged.has(id)) staged.set(id, this.get(type, id));
     this.#put(type, id, record);
+    for (const [field, known] of isLive(record) ? (this.#lastOrders.get(type) ?? NONE) : NONE) {
+      const key = byField(field)(record);
+      if (known.has(key)) known.set(key, Math.max(known.get(key) ?? 0, record.order));
+    }
   }
 
   discard() {
@@ -112,6 +118,7 @@ export class RecordView {
       for (const [id, before] of staged) this.#put(type, id, before);
     }
     this.#staged.clear();
+    this.#lastOrders.clear();
   }
 
   publish() {
@@ -123,6 +130,7 @@ export class RecordView {
       }
     }
     this.#staged.clear();
+    this.#lastOrders.clear();
     for (const listener of [...this.#listeners]) listener();
   }
 

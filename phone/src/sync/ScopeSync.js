@@ -267,12 +267,23 @@ export class ScopeSync {
     let page = firstPage;
     restored.receive(pairsOf(page.records));
     while (page.more) {
-      page = await this.#engine.api.fetchChanges(this, { since: page.cursor });
+      page = await this.#engine.api.fetchChanges(this, { since: page.cursor, fieldTimes: true });
       restored.receive(pairsOf(page.records));
     }
     await this.#updateCache(async () => {
       await this.held.keepNewerThan(restored);
-      this.#cache.take({ ...page, records: byType(restored.serverRecords()) }, { replacing: true });
+      this.#cache.take(
+        {
+          ...page,
+          records: byType(
+            [...restored.serverRecords()].map(([type, { fieldTimes: _times, ...record }]) => [
+              type,
+              record,
+            ]),
+          ),
+        },
+        { replacing: true },
+      );
     });
   }
 

@@ -78,6 +78,14 @@ export class SyncEngine {
     return scopes;
   }
 
+  /** Clears the projects that the account no longer lists, also those that are not open. */
+  async clearLostProjects() {
+    const listings = this.account.view.table('projectListing').withDeleted();
+    for (const { id } of listings.filter(({ deletedAt }) => deletedAt)) {
+      if (await this.shelf.get(`scopes/${id}/cache/index`)) await this.project(id).pull();
+    }
+  }
+
   /** Tells other browser tabs that the scope's stored data changed. */
   announce(scopeId) {
     this.device.announce({ userId: this.user.id, scopeId });

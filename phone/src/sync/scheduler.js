@@ -37,9 +37,11 @@ export function startSyncing(engine, queryClient, { delayOf = retryDelay } = {})
     return true;
   }
 
+  const isAskedToWait = (scope) => sends.get(scope)?.getCurrentResult().failureReason?.retryAfterMs;
+
   /** A new send takes over from one that is waiting to retry, unless the server asked for the wait. */
   function send(scope) {
-    if (sends.get(scope)?.getCurrentResult().failureReason?.retryAfterMs) return;
+    if (isAskedToWait(scope)) return;
     const observer = new MutationObserver(queryClient, {
       ...retrying,
       mutationFn: async () => sends.get(scope) === observer && noting(() => scope.push()),
@@ -61,7 +63,10 @@ export function startSyncing(engine, queryClient, { delayOf = retryDelay } = {})
         // After a failure the first request does not wait, so that the status clears at once.
         const wait = isLive && isConnected ? LONG_POLL_SECONDS : 0;
         isConnected = false;
+        // Offline work goes first, so that it is part of the score snapshots of the days it was done on.
+        if (wait === 0 && !isAskedToWait(scope)) await scope.push().catch(() => {});
         isConnected = await noting(() => scope.pull({ wait, signal }));
+        if (scope === engine.account) await engine.clearLostProjects();
         if (wait === 0) await sendAll();
         return true;
       },

@@ -19,6 +19,7 @@ export class ScopeStore {
   #unstored = new Map();
   #events = [];
   #counts;
+  #childCounts = new Map();
   #startingHead;
 
   /** The latest version of each record that this transaction saved, by type and id. */
@@ -104,17 +105,28 @@ export class ScopeStore {
     return last?.order ?? null;
   }
 
-  count(type) {
-    return this.#counts[type] ?? 0;
+  /** With a `field`, it must be the type's link to its parent. */
+  async count(type, field, parentId) {
+    if (!field) return this.#counts[type] ?? 0;
+    const key = keyOf(type, parentId);
+    if (!this.#childCounts.has(key))
+      this.#childCounts.set(key, (await this.where(type, field, parentId)).length);
+    return this.#childCounts.get(key);
+  }
+
+  #recount(type, record, change) {
+    const { limit, parent } = RECORD_TYPES[type];
+    const key = keyOf(type, record[parent?.field]);
+    if (limit && !parent) this.#counts[type] = (this.#counts[type] ?? 0) + change;
+    else if (this.#childCounts.has(key))
+      this.#childCounts.set(key, this.#childCounts.get(key) + change);
   }
 
   /** Saves a record. If it already exists, it must have been read through this store. */
   save(type, changed) {
     const key = keyOf(type, changed.id);
     const record = { ...changed, changeNo: ++this.head };
-    if (RECORD_TYPES[type].limit) {
-      this.#counts[type] = this.count(type) + isLive(record) - isLive(this.#records.get(key));
-    }
+    this.#recount(type, record, isLive(record) - isLive(this.#records.get(key)));
     this.#records.set(key, record);
     for (const byType of [this.#unstored, this.saved]) {
       if (!byType.has(type)) byType.set(type, new Map());

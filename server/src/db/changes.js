@@ -1,5 +1,5 @@
 import { typesOfScope } from '@startup-workspace/domain';
-import { toSyncedRecord } from './rows.js';
+import { toRecord, toSyncedRecord } from './rows.js';
 
 const CHANGES_PER_PAGE = 2000;
 
@@ -16,9 +16,9 @@ export function readHead(db, scopeId) {
 /**
  * The records whose latest change is after `since` and at most `head`, by type. A record that
  * changes during the read moves past `head`, so the next read brings it. `through` is where a full
- * page stopped.
+ * page stopped. A device needs field times only to compare its records with a restored server's.
  */
-export async function readChanges(db, kind, scopeId, since, head) {
+export async function readChanges(db, { kind, id: scopeId }, since, head, { withFieldTimes }) {
   let through = head;
   const rowsByType = [];
   for (const type of typesOfScope(kind)) {
@@ -38,7 +38,8 @@ export async function readChanges(db, kind, scopeId, since, head) {
   const records = {};
   for (const [type, rows] of rowsByType) {
     const inPage = rows.filter((row) => row.changeNo <= through);
-    if (inPage.length > 0) records[type] = inPage.map((row) => toSyncedRecord(type, row));
+    if (inPage.length > 0)
+      records[type] = inPage.map((row) => (withFieldTimes ? toRecord : toSyncedRecord)(type, row));
   }
   return { records, through };
 }

@@ -14,6 +14,7 @@ const changesQuery = z.object({
     .string('Since must be a cursor from this feed.')
     .regex(/^(\w{1,32}\.\d{1,15})?$/, 'Since must be a cursor from this feed.')
     .optional(),
+  fieldTimes: fields.choice('Field times', ['true']).optional(),
   wait: numberParam(fields.wholeNumber('Wait', 0, LONGEST_WAIT_SECONDS)).default(0),
 });
 

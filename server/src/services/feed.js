@@ -14,7 +14,12 @@ function positionOf(cursor, { epoch, head }) {
  * What changed in a scope after the cursor `since`; everything, without one. If nothing has, it waits
  * up to `wait` seconds, and then runs `recheckAccess` before it reads again.
  */
-export async function changesSince(context, scope, { since, wait }, { recheckAccess, onAbandon }) {
+export async function changesSince(
+  context,
+  scope,
+  { since, wait, fieldTimes },
+  { recheckAccess, onAbandon },
+) {
   const { db, wakeups } = context;
   if (scope.kind === 'project') await catchUpSnapshots(context, scope.id);
 
@@ -32,7 +37,9 @@ export async function changesSince(context, scope, { since, wait }, { recheckAcc
     const { records, through } =
       position === state.head
         ? { records: {}, through: position }
-        : await readChanges(db, scope.kind, scope.id, position ?? 0, state.head);
+        : await readChanges(db, scope, position ?? 0, state.head, {
+            withFieldTimes: Boolean(fieldTimes) || position === null,
+          });
     return {
       records,
       cursor: cursorOf(state.epoch, through),

@@ -9,6 +9,7 @@ import {
   dateText,
   dayText,
   deleteWrite,
+  editTaskWrites,
   passedOverDate,
   passesDeadline,
   planWrite,
@@ -98,7 +99,7 @@ function taskActionsOf(scope, userId) {
   const update = (tasks, fields, message) =>
     perform(
       scope,
-      tasks.map(({ id }) => updateWrite('task', id, fields)),
+      tasks.flatMap((task) => editTaskWrites(task, fields, planItemOf(task), todayNow())),
       message,
     );
   const remove = (tasks) =>

@@ -125,6 +125,7 @@ export async function up(db, dialect) {
       repeat: 'text?',
       occurrenceOn: 'text?',
       source: 'text',
+      completedBy: 'text?',
       createdBy: 'text',
     },
     [CREATION, ['status', 'dueDate'], ['milestoneId']],
