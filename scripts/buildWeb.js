@@ -15,10 +15,7 @@ const INPUTS = [
   ),
 ];
 
-/**
- * The service worker holds every file of one build, and answers each page address with the app.
- * A new one waits until the last tab of the old build has closed, so no page mixes two builds.
- */
+/** The service worker holds every file of one build, and answers each page address with the app. */
 async function addServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   await generateSW({

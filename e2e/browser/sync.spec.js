@@ -188,3 +188,21 @@ test('after the server is restored from a backup, the app offers its newer work 
   await app.tap('Send back');
   await expectOnServer(project, '/tasks', 'title', ['After the backup']);
 });
+
+test('a new version is offered, and taking it keeps a draft and opens offline', async ({
+  device,
+  project,
+}) => {
+  const app = await device(project);
+  await app.installed();
+  await app.tap('Capture');
+  await app.field('Capture text').fill('Half a thought');
+  await app.tap('Close');
+  // To the browser, another address for the worker is another version of it.
+  await app.page.evaluate(() => navigator.serviceWorker.register('/service-worker.js?version=2'));
+  await expect(app.text('A new version is ready.')).toBeVisible();
+  await app.goOffline();
+  await Promise.all([app.page.waitForEvent('load'), app.tap('Reload')]);
+  await app.tap('Capture');
+  await expect(app.field('Capture text')).toHaveValue('Half a thought');
+});

@@ -1,10 +1,12 @@
-// Runs once, as the first route loads, so that reading the device overlaps with loading the screens.
+// Runs once, before the first screen is drawn.
 import { Platform } from 'react-native';
 import { restoreSession, useSession } from './auth/session';
 import { loadIcons } from './components/ui/Icon';
+import { showToast } from './components/ui/toast';
 import { watchClock } from './device/clock';
 import { canRunHere, prepareHost } from './device/host';
 import { watchNetwork } from './device/network';
+import { watchForUpdates } from './device/updates';
 
 // Without the font the app still works, with blank icons.
 const icons = loadIcons().catch(() => {});
@@ -13,6 +15,7 @@ if (canRunHere) {
   prepareHost();
   watchClock();
   watchNetwork();
+  watchForUpdates((onPress) => showToast('A new version is ready.', [{ text: 'Reload', onPress }]));
   // A browser redraws text when its font arrives. A phone needs the font first.
   Promise.all([restoreSession(), Platform.OS !== 'web' && icons]).then(
     () => useSession.setState({ isRestored: true }),

@@ -7,11 +7,6 @@ export function prepareHost() {
   // Safari has no idle callbacks.
   window.requestIdleCallback ??= (callback) => setTimeout(callback, 50);
   window.cancelIdleCallback ??= clearTimeout;
-  if (__DEV__) return;
-  // After start-up, so that filling the offline cache does not compete with the first screen.
-  requestIdleCallback(() =>
-    navigator.serviceWorker?.register('/service-worker.js').catch(() => {}),
-  );
 }
 
 /** Asks the browser not to evict the queue and the cache when space runs low. */

@@ -67,7 +67,7 @@ export const PAGE_PADDING = 16;
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 680;
 /** Room under a list, so that the Capture button and a message never hide its last row. */
-export const LIST_END_SPACE = 96;
+export const LIST_END_SPACE = 132;
 
 export const type = {
   greeting: { fontSize: 24, fontWeight: '800' },

@@ -19,6 +19,18 @@ import { serverUrlOf } from '@/components/auth/serverAddress';
 import { pathOfIncomingLink } from '@/device/waysIn';
 import { FakeApi } from '../FakeApi';
 
+// Notes which of Today's rows are drawn.
+const mockDrawn = [];
+jest.mock('../../src/components/ui/SwipeRow', () => {
+  const { SwipeRow } = jest.requireActual('../../src/components/ui/SwipeRow');
+  return {
+    SwipeRow(props) {
+      mockDrawn.push(props.children.props.children[0].props.task?.title);
+      return <SwipeRow {...props} />;
+    },
+  };
+});
+
 // Generous, since it only bounds a failure.
 configure({ asyncUtilTimeout: 60_000 });
 
@@ -54,12 +66,20 @@ test('a founder signs up and goes through the main screens', async () => {
     JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
   ).not.toContain(refreshToken);
 
+  await press('Activity', 'tab');
+  await screen.findByText(/created the project|added “Referral/);
+  await press('Today', 'tab');
+  mockDrawn.length = 0;
   await press('Complete Renew the domain', 'checkbox');
   expect(await screen.findByText('Completed “Renew the domain”')).toBeOnTheScreen();
   expect(
     screen.queryByRole('checkbox', { name: 'Complete Renew the domain' }),
   ).not.toBeOnTheScreen();
   expect(notificationAsync).toHaveBeenCalledTimes(1);
+  // Only the row above it, which now ends its card, may be drawn again.
+  expect(
+    mockDrawn.filter((title) => !['Finish the data room', 'Renew the domain'].includes(title)),
+  ).toEqual([]);
 
   await press('Snooze Finish the data room');
   expect(await screen.findByLabelText(/^Date/)).toBeOnTheScreen();

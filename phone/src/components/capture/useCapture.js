@@ -1,4 +1,5 @@
 import {
+  byOrder,
   completionsOf,
   countOf,
   createWrite,
@@ -32,7 +33,7 @@ export function useCapture({ milestoneId, text: incoming }) {
   const people = {
     userId: useUserId(),
     members: useTable('membership').all(),
-    milestones: useTable('milestone').all(),
+    milestones: useTable('milestone').all().sort(byOrder),
   };
   const draftKey = `draft/${scope.id}/capture`;
   const startingPicks = milestoneId ? { milestoneId } : {};

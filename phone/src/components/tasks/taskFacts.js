@@ -56,7 +56,7 @@ export function taskFacts(
     milestone,
     checklist.length > 0 &&
       `${checklist.filter(({ done }) => done).length}/${checklist.length}\u00a0ticked`,
-    !hidesEstimate && task.estimateMin && durationText(task.estimateMin),
+    !hidesEstimate && task.estimateMin && durationText(task.estimateMin).replaceAll(' ', '\u00a0'),
   ].filter((part) => part && !lead?.includes(part));
   return {
     alert: isLate ? overdueText(task.dueDate, today) : undefined,

@@ -29,6 +29,10 @@ function AllClear({ done, change }) {
   const tomorrow = addDays(useCalendar().today, 1);
   const canEdit = useCan('work.edit');
   const tasks = tasksByComingDay(useDayFacts(tomorrow), [tomorrow]).get(tomorrow);
+  const ifNothingAhead =
+    done === 0 && canEdit
+      ? 'Capture a task, or plan your day from your backlog.'
+      : 'Nothing is waiting for tomorrow yet.';
   const titles = tasks.slice(0, TITLES_NAMED).map(({ title }) => title);
   const more = tasks.length > TITLES_NAMED ? ` and ${tasks.length - TITLES_NAMED} more` : '';
   return (
@@ -40,11 +44,8 @@ function AllClear({ done, change }) {
       <Text variant="meta">
         {tasks.length > 0
           ? `Tomorrow, ${durationText(loadOf(tasks).minutes)}: ${titles.join(', ')}${more}.`
-          : 'Nothing is waiting for tomorrow yet.'}
+          : ifNothingAhead}
       </Text>
-      {done === 0 && canEdit && (
-        <Text variant="meta">Capture a task with a date, or plan your day from your backlog.</Text>
-      )}
     </Notice>
   );
 }
@@ -64,7 +65,7 @@ function WrapUp({ sections, userId, done, left, change }) {
   return (
     <Notice
       icon="weather-night"
-      text={`Wrap up: ${done} done${scoreWords(change)}`}
+      text={done > 0 ? `Wrap up: ${done} done${scoreWords(change)}` : 'Time to wrap up the day?'}
       style={styles.notice}
       after={
         <TextLink tone="onSelected" label={`Move ${left} to tomorrow`} onPress={moveTheRest}>

@@ -5,6 +5,7 @@ import { TextInput } from 'react-native-paper';
 import { radius, useColors } from '@/theme';
 import { ChipChoice } from './Chip';
 import { FieldError } from './FieldError';
+import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -67,7 +68,7 @@ export function PasswordField(props) {
   const [isShown, setIsShown] = useState(false);
   const toggle = (
     <TextInput.Icon
-      icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+      icon={() => <Icon name={isShown ? 'eye-off-outline' : 'eye-outline'} />}
       accessibilityLabel={isShown ? 'Hide characters' : 'Show characters'}
       onPress={() => setIsShown(!isShown)}
     />

@@ -29,7 +29,13 @@ export function SheetHost() {
   useEffect(() => closeSheet, []);
   if (!content) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={closeSheet}>
+    <Modal
+      aria-label="Sheet"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={closeSheet}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.screen, { paddingTop: insets.top + 24 }]}

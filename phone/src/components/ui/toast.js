@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,8 +8,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
-const SHOWN_MS = 8000;
-const ABOVE_CAPTURE_BUTTON = 140;
+const SHOWN_MS = 7000;
+// Clear of a footer or a floating button, and in a tab of both.
+const CLEARANCE = { page: 78, tab: 140 };
 
 const useToast = create(() => ({ toast: null }));
 
@@ -21,7 +23,8 @@ export const hideToast = () => useToast.setState({ toast: null });
 export function ToastHost() {
   const toast = useToast((state) => state.toast);
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + ABOVE_CAPTURE_BUTTON;
+  const isInTab = useSegments().includes('(tabs)');
+  const bottom = useSafeAreaInsets().bottom + (isInTab ? CLEARANCE.tab : CLEARANCE.page);
 
   useEffect(() => {
     if (!toast) return undefined;
