@@ -1,40 +1,34 @@
 // What a tap on a task does. Each action reads the project when it runs, so rows need no listeners.
 import {
-  can,
   completeWrite,
   CONVERTED,
   countOf,
-  countsInProgress,
-  createWrite,
-  dateText,
   dayText,
   deleteWrite,
   editTaskWrites,
-  passedOverDate,
   passesDeadline,
   planWrite,
   reopenWrite,
   skippedTo,
   snoozeTaskWrites,
-  successorId,
   updateWrite,
   wakeTaskWrites,
 } from '@startup-workspace/domain';
 import { todayNow } from '@/device/clock';
 import { signalDone } from '@/device/haptics';
-import { newId } from '@/device/ids';
 import { useProjectScope, useUserId } from '@/sync/hooks';
 import { perform, quoted, reporting, undoAction } from '@/sync/perform';
 import { openMenu } from '../ui/menus';
 import { showToast } from '../ui/toast';
+import { sequelOf } from './sequel';
 
 export const nameOf = (tasks) =>
   tasks.length === 1 ? quoted(tasks[0].title) : countOf(tasks.length, 'task');
 
-export const myPlanItem = (view, userId, taskId) =>
+const myPlanItem = (view, userId, taskId) =>
   view.where('planItem', 'taskId', taskId).find((item) => item.userId === userId);
 
-export const personOf = (view, userId) => ({
+const personOf = (view, userId) => ({
   userId,
   memberIds: new Set(view.where('membership').map(({ id }) => id)),
 });
@@ -46,52 +40,6 @@ function deadlineRemark(tasks, day, today) {
     ? ', after its deadline'
     : `, ${passed.length} of them after the deadline`;
 }
-
-/** What finishing a task leads to: words for the message, and offers. */
-function sequelOf(scope, userId, task, today) {
-  const { view } = scope;
-  const next = task.repeat && view.table('task').get(successorId(task.id));
-  if (next) {
-    const passed = passedOverDate({ ...task, completedOn: today });
-    const remark = `. Next: ${dayText(next.dueDate, today)}`;
-    if (!passed) return { remark };
-    const { title, notes, priority, milestoneId, assigneeId, estimateMin } = task;
-    const fields = {
-      title,
-      notes,
-      priority,
-      milestoneId,
-      assigneeId,
-      estimateMin,
-      dueDate: passed,
-    };
-    const date = dateText(passed, today);
-    const onPress = () =>
-      perform(scope, [createWrite('task', newId(), fields)], `Added for ${date}`);
-    return { remark: `${remark}, passing over ${date}`, offer: { text: `Add ${date}`, onPress } };
-  }
-
-  const milestone = view.table('milestone').get(task.milestoneId);
-  const isLast =
-    milestone &&
-    milestone.status !== 'done' &&
-    scope.state.getState().whole &&
-    countsInProgress(task) &&
-    can(view.get('membership', userId)?.role, 'roadmap.edit') &&
-    !view.table('task').groups(openInMilestone).has(milestone.id);
-  if (!isLast) return { remark: '' };
-  const finish = [completeWrite('milestone', milestone.id, today)];
-  return {
-    remark: `, the last task of ${milestone.title}`,
-    offer: {
-      text: 'Finish milestone',
-      onPress: () => perform(scope, finish, `${milestone.title} is done`),
-    },
-  };
-}
-
-const openInMilestone = (task) =>
-  countsInProgress(task) && task.status !== 'done' ? task.milestoneId : null;
 
 function taskActionsOf(scope, userId) {
   const { view } = scope;
