@@ -26,6 +26,7 @@ async function addServiceWorker(folder) {
     swDest: `${folder}/service-worker.js`,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
+    importScripts: ['/notification-taps.js'],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

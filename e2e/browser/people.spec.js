@@ -32,3 +32,45 @@ test('a contact gets a follow-up that shows on Today, and finishing it logs one 
   await app.tap('Undo');
   await expectOnServer(project, '/interactions', 'summary', []);
 });
+
+async function addReminder(app, contactId) {
+  await app.page.goto(`/contact/${contactId}`);
+  await app.tap('Add follow-up');
+  await app.page.getByLabel('Date', { exact: true }).fill('2027-01-06');
+  await app.page.getByLabel('Time', { exact: true }).fill('12:02');
+  await app.tap(app.checkbox('Remind me'));
+}
+
+test('check 7: a follow-up due in 2 minutes is on Today, and its reminder comes and opens it', async ({
+  device,
+  project,
+}) => {
+  const { id } = await project.post('/contacts', { name: 'Lena Park' });
+  const app = await device(project);
+  await app.answerNotifications('granted');
+  await addReminder(app, id);
+  await app.tap('Save');
+  await app.tap('Back');
+  await expect(app.checkbox('Complete follow-up with Lena Park')).toBeVisible();
+  await expectOnServer(project, '/follow-ups', 'remind', [true]);
+  await app.page.clock.fastForward('02:00');
+  await expect
+    .poll(() => app.notifications())
+    .toMatchObject([{ body: 'Follow up with Lena Park' }]);
+  await app.page.goto((await app.notifications())[0].data.href);
+  await expect(app.heading('Lena Park')).toBeVisible();
+});
+
+test('with notifications denied, a follow-up still saves, and the editor says that no reminder can come', async ({
+  device,
+  project,
+}) => {
+  const { id } = await project.post('/contacts', { name: 'Lena Park' });
+  const app = await device(project);
+  await app.answerNotifications('denied');
+  await addReminder(app, id);
+  await expect(app.text('no reminder can come')).toBeVisible();
+  await app.tap('Save');
+  await app.tap('Back');
+  await expect(app.checkbox('Complete follow-up with Lena Park')).toBeVisible();
+});

@@ -286,16 +286,11 @@ test('the morning reminder is off until asked for, and then comes at its hour', 
   project,
 }) => {
   const app = await device(project);
-  await app.installed();
-  await app.page.evaluate(() => {
-    window.shown = [];
-    Notification.requestPermission = async () => 'granted';
-    ServiceWorkerRegistration.prototype.showNotification = (title) => window.shown.push(title);
-  });
+  await app.answerNotifications('granted');
   await app.tap('Settings');
   await app.tap(/^Morning reminder\s*Off/);
   await app.choose('8:00 AM');
   await expect(app.text('Every day at 8:00 AM')).toBeVisible();
   await app.page.clock.fastForward('20:01:00');
-  await expect.poll(() => app.page.evaluate(() => window.shown)).toEqual(['Plan your day']);
+  await expect.poll(() => app.notifications()).toMatchObject([{ title: 'Plan your day' }]);
 });

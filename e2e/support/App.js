@@ -106,6 +106,22 @@ export class App {
     return this.page.waitForFunction(() => navigator.serviceWorker.controller);
   }
 
+  /** A headless browser shows no notifications, so this answers the prompt and collects them. */
+  async answerNotifications(permission) {
+    function install(answer) {
+      window.shown = [];
+      Object.defineProperty(Notification, 'permission', { get: () => answer });
+      Notification.requestPermission = async () => answer;
+      ServiceWorkerRegistration.prototype.showNotification = (title, options) =>
+        window.shown.push({ title, ...options });
+    }
+    await this.installed();
+    await this.page.evaluate(install, permission);
+    await this.page.addInitScript(install, permission);
+  }
+
+  notifications = () => this.page.evaluate(() => window.shown);
+
   async goOffline() {
     await this.installed();
     await this.page.context().setOffline(true);

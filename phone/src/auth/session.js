@@ -11,11 +11,13 @@ import { newId } from '../device/ids';
 import { announce, onAnnouncement, withLock } from '../device/otherTabs';
 import { storage } from '../device/storage';
 import { vault } from '../device/vault';
+import { FollowUpReminders } from '../reminders/FollowUpReminders';
+import { setMorningReminder } from '../reminders/morningReminder';
+import { pushScheduler } from '../reminders/pushScheduler';
 import { loadSchemas } from '../sync/loadSchemas';
 import { startSyncing } from '../sync/scheduler';
 import { shelfOf } from '../sync/shelf';
 import { SyncEngine } from '../sync/SyncEngine';
-import { setMorningReminder } from './morningReminder';
 import { loadPreferences } from './preferences';
 
 const shelf = shelfOf(storage);
@@ -25,7 +27,7 @@ const SESSION_CHANGED = 'session';
 export const queryClient = new QueryClient();
 
 /**
- * `active` is `{ engine, client, syncing, preferences }` while someone is signed in. `notice` says
+ * `active` is `{ engine, client, syncing, preferences, reminders }` while someone is signed in. `notice` says
  * why the user is looking at the sign-in screen or the project picker, when they did not ask to.
  */
 export const useSession = create(() => ({
@@ -44,6 +46,7 @@ function deactivate() {
   active?.syncing.stop();
   active?.engine.close();
   active?.preferences.close();
+  active?.reminders.cancelAll();
   useSession.setState({ active: null });
   queryClient.clear();
 }
@@ -70,7 +73,14 @@ async function activate({ user, deviceId, serverUrl }, accessToken) {
   await Promise.all([projectId && engine.project(projectId).open(), engine.readLists()]);
 
   deactivate();
-  const active = { engine, client, preferences, syncing: startSyncing(engine, queryClient) };
+  const reminders = new FollowUpReminders(engine, pushScheduler);
+  const active = {
+    engine,
+    client,
+    preferences,
+    reminders,
+    syncing: startSyncing(engine, queryClient),
+  };
   engine.onAccessLost = (id, name) => leaveProject(active, id, name);
   // The reminder is a convenience, so a device that refuses it must not stop the sign-in.
   setMorningReminder(preferences.store.getState().morningHour).catch(() => {});
@@ -145,6 +155,7 @@ export async function signOut() {
   await store({ serverUrl, isSigningOut: true });
   useSession.setState({ lastEmail: '', notice: null });
   deactivate();
+  await active.reminders.idle;
   await active.engine.erase();
   await Promise.all([finishSignOut(serverUrl), setMorningReminder(null)]);
 }

@@ -41,3 +41,23 @@ export const scheduleDaily = (id, hour, content) =>
   });
 
 export const cancelNotification = (id) => Notifications.cancelScheduledNotificationAsync(id);
+
+export const scheduleAt = (id, date, content) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content,
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
+  });
+
+/** Calls `open(href)` for a tapped notification, also the one that launched the app. Answers a function that stops it. */
+export function onNotificationTap(open) {
+  function handle(response) {
+    const href = response?.notification.request.content.data?.href;
+    if (!href) return;
+    Notifications.clearLastNotificationResponse();
+    open(href);
+  }
+  handle(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+  return () => subscription.remove();
+}

@@ -1,5 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 
+// Timers stand still while a computer sleeps, so a long wait is cut into looks at the clock.
+const LONGEST_WAIT_MS = 60_000;
+
 const timers = new Map();
 
 export const REMINDER_LIMITATION = 'In a browser it comes only while this tab is open.';
@@ -9,19 +12,31 @@ export const allowNotifications = async () =>
 
 export async function cancelNotification(id) {
   clearTimeout(timers.get(id));
+  timers.delete(id);
 }
 
-export async function scheduleDaily(id, hour, content) {
+function at(id, time, action) {
   clearTimeout(timers.get(id));
-  const today = new Date().setHours(hour, 0, 0, 0);
-  const next = today > Date.now() ? today : addDays(today, 1);
-  async function show() {
-    scheduleDaily(id, hour, content);
-    // Through the service worker, the only way on Android. The tag makes two tabs show one.
-    (await navigator.serviceWorker.ready).showNotification(content.title, {
-      body: content.body,
-      tag: id,
-    });
-  }
-  timers.set(id, setTimeout(show, next - Date.now()));
+  const look = () => (Date.now() >= time ? action() : at(id, time, action));
+  timers.set(id, setTimeout(look, Math.min(LONGEST_WAIT_MS, time - Date.now())));
 }
+
+// Through the service worker, the only way on Android. The tag makes two tabs show one.
+async function show(tag, { title, body, data }) {
+  if (window.Notification?.permission !== 'granted') return;
+  (await navigator.serviceWorker.ready).showNotification(title, { body, data, tag });
+}
+
+export const scheduleAt = async (id, date, content) =>
+  at(id, date.getTime(), () => show(id, content));
+
+export async function scheduleDaily(id, hour, content) {
+  const today = new Date().setHours(hour, 0, 0, 0);
+  at(id, today > Date.now() ? today : addDays(today, 1).getTime(), () => {
+    scheduleDaily(id, hour, content);
+    show(id, content);
+  });
+}
+
+/** In a browser the service worker opens a tapped notification's address. */
+export const onNotificationTap = () => undefined;

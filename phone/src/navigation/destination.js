@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 // Only links are worth returning to. After a sign-out, the last screen belongs to someone else.
-const LINKS = /^\/(task\/|invite|confirm|capture)/;
+const LINKS = /^\/(task\/|follow-up\/|invite|confirm|capture)/;
 
 let destination = null;
 

@@ -4,7 +4,7 @@ import { NavigationContext } from 'expo-router/react-navigation';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-/** The signed-in user's `{ engine, client, syncing, preferences }`. */
+/** The signed-in user's `active` part of the session. */
 export const ActiveContext = createContext(null);
 /** The open project's ScopeSync. */
 export const ProjectContext = createContext(null);

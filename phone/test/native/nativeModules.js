@@ -24,6 +24,8 @@ jest.mock('expo-quick-actions', () => ({
 jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn(), clearSharedPayloads: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
   setNotificationChannelAsync: async () => {},
   requestPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(async () => {}),

@@ -63,19 +63,10 @@ export async function recordsById(db, type, projectId, ids) {
 /** What one user's Today needs. Finished work is left out. */
 export async function todayFacts(db, projectId, userId, today) {
   const live = (type, narrow) => liveRecords(db, type, projectId, narrow);
-  const planItems = await live('planItem', (query) =>
-    query
-      .where('userId', '=', userId)
-      .where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom('task')
-            .select('task.id')
-            .whereRef('task.id', '=', 'planItem.taskId')
-            .whereRef('task.scopeId', '=', 'planItem.scopeId')
-            .where('task.status', '!=', 'done'),
-        ),
-      ),
-  );
+  // Found from the open tasks, since plan items pile up with every finished day.
+  const openIds = liveRows(db, 'task', projectId).where('status', 'in', OPEN_STATUSES).select('id');
+  const everyonesPlans = await live('planItem', (query) => query.where('taskId', 'in', openIds));
+  const planItems = everyonesPlans.filter((item) => item.userId === userId);
   const due = await live('task', (query) =>
     query.where('status', 'in', OPEN_STATUSES).where('dueDate', '<=', today),
   );

@@ -1,7 +1,9 @@
-import { Redirect, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
+import { focusManager } from '@tanstack/react-query';
+import { Redirect, router, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/auth/session';
+import { onNotificationTap } from '@/device/notifications';
 import { rememberDestination } from '@/navigation/destination';
 import { ActiveContext, ProjectContext } from '@/sync/hooks';
 import { SheetHost } from '../ui/sheet';
@@ -21,15 +23,22 @@ function SignedIn({ active }) {
     // Reading the rest of the cache and syncing wait until the first screen has been drawn.
     function begin() {
       active.syncing.follow(projectId);
+      active.reminders.follow(projectId);
       // Only a head start: the first write loads them too, and reports it if that fails.
       active.engine.loadSchemas().catch(() => {});
     }
     const idle = requestIdleCallback(begin, { timeout: 1000 });
+    const stopListening = focusManager.subscribe(
+      (isFocused) => isFocused && active.reminders.follow(projectId),
+    );
     return () => {
+      stopListening();
       cancelIdleCallback(idle);
       hideToast();
     };
   }, [active, projectId]);
+
+  useEffect(() => onNotificationTap(router.navigate), []);
 
   return (
     <ActiveContext value={active}>

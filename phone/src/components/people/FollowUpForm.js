@@ -1,6 +1,6 @@
 import { addDays } from '@startup-workspace/domain';
 import { todayNow } from '@/device/clock';
-import { useProjectScope } from '@/sync/hooks';
+import { useProjectScope, useUserId } from '@/sync/hooks';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/form';
 import { RecordSheet, useRecordForm } from '../ui/RecordSheet';
@@ -8,14 +8,17 @@ import { Row } from '../ui/Row';
 import { closeSheet } from '../ui/sheet';
 import { followUpActionsOf } from './followUpActions';
 import { instantOf, MomentField, momentOf } from './MomentField';
+import { ReminderField } from './ReminderField';
 
 export function FollowUpForm({ contact, followUp }) {
   const actions = followUpActionsOf(useProjectScope());
+  const userId = useUserId();
+  const isMine = !followUp || followUp.createdBy === userId;
   const editing = useRecordForm({
     type: 'followUp',
     record: followUp,
     fixed: { contactId: contact.id },
-    blank: { note: '', dueAt: { day: addDays(todayNow(), 1), time: '09:00' } },
+    blank: { note: '', remind: false, dueAt: { day: addDays(todayNow(), 1), time: '09:00' } },
     toValues: (record) => ({ ...record, dueAt: momentOf(record.dueAt) }),
     toFields: (values) => ({ ...values, dueAt: instantOf(values.dueAt) }),
   });
@@ -40,6 +43,7 @@ export function FollowUpForm({ contact, followUp }) {
     <RecordSheet title={`Follow up with ${contact.name}`} editing={editing} below={below}>
       <TextField control={control} name="note" label="Note" />
       <MomentField control={control} name="dueAt" label="Due" />
+      {isMine && <ReminderField control={control} />}
     </RecordSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { setMorningReminder } from '@/auth/morningReminder';
+import { setMorningReminder } from '@/reminders/morningReminder';
 import { allowNotifications, REMINDER_LIMITATION } from '@/device/notifications';
 import { timeText } from '@/device/timeText';
 import { usePreference } from '@/sync/hooks';

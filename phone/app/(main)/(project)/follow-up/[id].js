@@ -1,0 +1,1 @@
+export { FollowUpLink as default } from '@/components/people/FollowUpLink';
