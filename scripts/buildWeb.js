@@ -1,4 +1,4 @@
-import { copyFileSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { writeIconSubset } from './iconSubset.js';
@@ -15,12 +15,20 @@ const INPUTS = [
   ),
 ];
 
+// Files that the charts and the card reader load at run time, served by us and not by their makers.
+const ENGINES = {
+  'canvaskit.wasm': 'canvaskit-wasm/bin/full/canvaskit.wasm',
+  'ocr/worker.min.js': 'tesseract.js/dist/worker.min.js',
+  'ocr/tesseract-core-simd-lstm.wasm.js': 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  'ocr/eng.traineddata.gz': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+};
+
 /** The service worker holds every file of one build, and answers each page address with the app. */
 async function addServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,json,svg,png,ttf,wasm}'],
+    globPatterns: ['**/*.{html,js,json,svg,png,ttf,wasm,gz}'],
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 12_000_000,
     swDest: `${folder}/service-worker.js`,
@@ -57,10 +65,8 @@ export async function ensureWebBuilt() {
     cwd: inRoot('phone'),
     env: { ...EXPO_ENV, ICON_SUBSET: icons },
   });
-  copyFileSync(
-    inRoot('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'),
-    `${draft}/canvaskit.wasm`,
-  );
+  for (const [target, source] of Object.entries(ENGINES))
+    cpSync(inRoot('node_modules', source), `${draft}/${target}`);
   await addServiceWorker(draft);
   await precompress(draft);
 

@@ -1,8 +1,10 @@
 export * from './actions.js';
 export { completionsOf } from './capture/markers.js';
 export * from './capture/parseCapture.js';
+export * from './cards.js';
 export * from './choices.js';
 export * from './days.js';
+export * from './deletion.js';
 export * from './ids.js';
 export * from './limits.js';
 export * from './ordering.js';

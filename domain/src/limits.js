@@ -15,6 +15,8 @@ export const LIMITS = {
   reorderedIds: 1000,
   writesPerBatch: 500,
   bodyBytes: 1_000_000,
+  mediaBytes: 1_000_000,
+  picturePixels: 1600,
   importBytes: 5_000_000,
   importRows: 10_000,
   importChecklistItems: 20_000,

@@ -29,6 +29,11 @@ export const test = base.extend({
       async (client, { time = TEST_NOON, timezoneId = 'UTC', path = '/', ...options } = {}) => {
         const context = await browser.newContext({ baseURL: server.url, timezoneId, ...options });
         contexts.push(context);
+        // A screen that throws is caught by the router, and shows only in the console.
+        context.on(
+          'console',
+          (message) => /^\w*Error\b/.test(message.text()) && problems.push(message.text()),
+        );
         context.on('weberror', (error) => problems.push(error.error().stack));
         context.on(
           'request',

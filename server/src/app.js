@@ -1,5 +1,6 @@
 import { LIMITS } from '@startup-workspace/domain';
 import Fastify from 'fastify';
+import { schedulePurge } from './jobs/purge.js';
 import { useAuthentication } from './plugins/authentication.js';
 import { answerError, useErrorFormat } from './plugins/errors.js';
 import { useOutsidePlugins } from './plugins/outside.js';
@@ -38,5 +39,6 @@ export async function buildApp({ config, db, now, publicUrl }) {
   useAuthentication(app);
   await app.register(apiRoutes, { prefix: API_PREFIX });
   await useWebApp(app);
+  schedulePurge(app);
   return app;
 }

@@ -42,6 +42,7 @@ export const RECORD_FIELDS = {
       displayName: z.string(),
       email: z.string(),
       joinedAt: z.string(),
+      leavingAt: z.string().nullable(),
     },
   },
   milestone: {

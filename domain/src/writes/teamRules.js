@@ -1,3 +1,4 @@
+import { isStayingOwner } from '../deletion.js';
 import { ascending, CREATION } from '../ordering.js';
 import { isLive } from '../recordTypes.js';
 import { Refusal } from '../refusal.js';
@@ -5,8 +6,12 @@ import { newRecord, touched } from './merge.js';
 import { get, where } from './reads.js';
 
 /** A membership's id is its user's. It carries their name, so teammates have it offline. */
-export function newMembership({ id, displayName, email }, role, at) {
-  return newRecord(id, { userId: id, displayName, email, role, joinedAt: at }, at);
+export function newMembership(
+  { id, displayName, email, deletionRequestedAt: leavingAt = null },
+  role,
+  at,
+) {
+  return newRecord(id, { userId: id, displayName, email, role, joinedAt: at, leavingAt }, at);
 }
 
 export function* afterProjectChange(before, after, { at, profile, save }) {
@@ -23,7 +28,10 @@ const isOwner = (membership) => isLive(membership) && membership.role === 'owner
 export function* afterMembershipChange(before, after, { at, scopeId, save }) {
   if (!isOwner(before) || isOwner(after)) return;
   const [heir] = (yield where('membership'))
-    .filter((other) => other.id !== after.id && isOwner(other))
+    .filter(
+      (other) =>
+        other.id !== after.id && (before.leavingAt ? isOwner(other) : isStayingOwner(other)),
+    )
     .sort(ascending(...CREATION));
   if (!heir) {
     throw new Refusal('rule', 'A project needs an owner. Make someone else an owner first.');

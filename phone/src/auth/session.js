@@ -14,6 +14,8 @@ import { vault } from '../device/vault';
 import { FollowUpReminders } from '../reminders/FollowUpReminders';
 import { setMorningReminder } from '../reminders/morningReminder';
 import { pushScheduler } from '../reminders/pushScheduler';
+import { cardTransportOf } from '../sync/cardTransport';
+import { CardUploads } from '../sync/CardUploads';
 import { loadSchemas } from '../sync/loadSchemas';
 import { startSyncing } from '../sync/scheduler';
 import { shelfOf } from '../sync/shelf';
@@ -27,7 +29,7 @@ const SESSION_CHANGED = 'session';
 export const queryClient = new QueryClient();
 
 /**
- * `active` is `{ engine, client, syncing, preferences, reminders }` while someone is signed in. `notice` says
+ * `active` is `{ engine, client, syncing, preferences, reminders, cards }` while someone is signed in. `notice` says
  * why the user is looking at the sign-in screen or the project picker, when they did not ask to.
  */
 export const useSession = create(() => ({
@@ -74,13 +76,9 @@ async function activate({ user, deviceId, serverUrl }, accessToken) {
 
   deactivate();
   const reminders = new FollowUpReminders(engine, pushScheduler);
-  const active = {
-    engine,
-    client,
-    preferences,
-    reminders,
-    syncing: startSyncing(engine, queryClient),
-  };
+  const cards = new CardUploads(engine, cardTransportOf(client));
+  const syncing = startSyncing(engine, queryClient, { onConnected: () => cards.sendAll() });
+  const active = { engine, client, preferences, reminders, cards, syncing };
   engine.onAccessLost = (id, name) => leaveProject(active, id, name);
   // The reminder is a convenience, so a device that refuses it must not stop the sign-in.
   setMorningReminder(preferences.store.getState().morningHour).catch(() => {});
@@ -150,8 +148,10 @@ export async function beginSession(serverUrl, request) {
 }
 
 /** Signs out on purpose, and clears the user's data from the device. */
-export async function signOut() {
-  const { active, serverUrl } = useSession.getState();
+export async function signOut(active) {
+  const { serverUrl } = useSession.getState();
+  // First, so that a request that the server now refuses is not taken for a forced sign-out.
+  active.engine.close();
   await store({ serverUrl, isSigningOut: true });
   useSession.setState({ lastEmail: '', notice: null });
   deactivate();

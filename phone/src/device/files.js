@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -17,4 +18,12 @@ export async function saveFile(name, mimeType, bytes) {
   file.create({ overwrite: true });
   file.write(new Uint8Array(bytes));
   await shareAsync(file.uri, { mimeType });
+}
+
+/** A base64 JPEG as a part of a form. A phone uploads from a file. */
+export function jpegPart(base64) {
+  const file = new File(Paths.cache, 'upload.jpg');
+  file.create({ overwrite: true });
+  file.write(toByteArray(base64));
+  return { uri: file.uri, name: 'card.jpg', type: 'image/jpeg' };
 }

@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
 
 const DOWNLOAD_START_MS = 10_000;
@@ -17,3 +18,6 @@ export async function saveFile(name, mimeType, bytes) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }
+
+export const jpegPart = (base64) =>
+  new File([toByteArray(base64)], 'card.jpg', { type: 'image/jpeg' });

@@ -1,2 +1,4 @@
-/** Phones have no keyboard shortcuts. */
+/** Phones have no keyboard shortcuts, and no browser buttons. */
 export const onShortcut = () => undefined;
+
+export const onBrowserBack = () => undefined;

@@ -9,3 +9,9 @@ export function onShortcut(key, action) {
   window.addEventListener('keydown', listener);
   return () => window.removeEventListener('keydown', listener);
 }
+
+/** Runs `action` at the browser's Back or Forward. Answers a function that stops it. */
+export function onBrowserBack(action) {
+  window.addEventListener('popstate', action);
+  return () => window.removeEventListener('popstate', action);
+}

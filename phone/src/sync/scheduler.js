@@ -18,8 +18,9 @@ export function retryDelay(failures, error) {
   return Math.max(backoff * (0.75 + Math.random() / 2), error.retryAfterMs ?? 0);
 }
 
-/** Starts syncing. Answers `follow(projectId)`, `syncNow()` and `stop()`. */
-export function startSyncing(engine, queryClient, { delayOf = retryDelay } = {}) {
+/** Starts syncing. `onConnected` runs on each return to the server, and with each poll of the account.
+ * Answers `follow(projectId)`, `syncNow()` and `stop()`. */
+export function startSyncing(engine, queryClient, { delayOf = retryDelay, onConnected } = {}) {
   // The device's idea of "offline" is only a hint: the server may be on this very machine.
   const retrying = { networkMode: 'always', retryDelay: delayOf, gcTime: 0 };
   const sends = new Map();
@@ -68,6 +69,7 @@ export function startSyncing(engine, queryClient, { delayOf = retryDelay } = {})
         isConnected = await noting(() => scope.pull({ wait, signal }));
         if (scope === engine.account) await engine.clearLostProjects();
         if (wait === 0) await sendAll();
+        if (wait === 0) onConnected?.().catch(() => {});
         return true;
       },
       retry: () => !engine.isClosed,

@@ -63,3 +63,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 // The router's test helper loads Reanimated's partial mock, which lacks what the drag list uses.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('expo-image-manipulator', () => ({}));

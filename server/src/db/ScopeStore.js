@@ -157,11 +157,15 @@ export class ScopeStore {
     for (const type of [...this.#unstored.keys()]) await this.#storeType(type);
   }
 
-  async finish() {
-    await this.storeRecords();
-    for (const events of inStatements(this.#events)) {
+  async storeEvents() {
+    for (const events of inStatements(this.#events.splice(0))) {
       await this.trx.insertInto('activity').values(events).execute();
     }
+  }
+
+  async finish() {
+    await this.storeRecords();
+    await this.storeEvents();
     if (!this.hasChanged) return;
     const { head, snapshotsThrough } = this;
     await this.trx

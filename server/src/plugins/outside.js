@@ -11,6 +11,8 @@ const CONTENT_POLICY = {
   styleSrc: ["'self'", "'unsafe-inline'"],
   // The charts run Skia as WebAssembly.
   scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  // A scanned card goes from the camera to the reader as a data or blob address.
+  connectSrc: ["'self'", 'data:', 'blob:'],
   imgSrc: ["'self'", 'data:', 'blob:'],
   baseUri: ["'none'"],
   objectSrc: ["'none'"],

@@ -1,15 +1,27 @@
 import { updateWrite } from '@startup-workspace/domain';
 import {
   FIELD_SCHEMAS,
+  fields,
   passwordChangeSchema,
   tokenSchema,
 } from '@startup-workspace/domain/schemas';
+import { z } from 'zod';
 import { publicFields } from '../db/rows.js';
+import { exportAccount } from '../services/accountExport.js';
 import { changePassword, confirmEmail } from '../services/accounts.js';
+import { cancelDeletion, requestDeletion, soleOwnerProjects } from '../services/deletion.js';
 import { readProfile } from '../services/profiles.js';
 import { accountScope } from '../services/transaction.js';
 import { submitWrite } from '../services/writes.js';
-import { NO_CONTENT, originOf, userSchema, writeHeaders } from './shapes.js';
+import { listOf, NO_CONTENT, originOf, userSchema, wholeList, writeHeaders } from './shapes.js';
+
+const deletionSchema = fields.object({ confirm: fields.flag('Confirm').optional() }).nullish();
+
+const doomedProjectSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  members: z.array(z.object({ id: z.string(), displayName: z.string() })),
+});
 
 export function accountRoutes(app) {
   const { context } = app;
@@ -53,6 +65,53 @@ export function accountRoutes(app) {
     },
     async ({ signIn, body }, reply) => {
       await changePassword(context, signIn, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/account/export',
+    { schema: { summary: 'Export my data as a ZIP archive' } },
+    async ({ signIn }, reply) => {
+      const archive = await exportAccount(context, signIn.userId);
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="startup-workspace.zip"')
+        .send(archive);
+    },
+  );
+
+  app.get(
+    '/account/deletion',
+    {
+      schema: {
+        summary: 'List the projects that would be deleted with my account',
+        response: { 200: listOf(doomedProjectSchema) },
+      },
+    },
+    async ({ signIn }) => wholeList(await soleOwnerProjects(context, signIn.userId)),
+  );
+
+  app.post(
+    '/account/deletion',
+    {
+      schema: {
+        summary: 'Ask for my account to be deleted',
+        body: deletionSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ signIn, body }, reply) => {
+      await requestDeletion(context, signIn.userId, body?.confirm);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/account/deletion',
+    { schema: { summary: 'Cancel my deletion request', response: NO_CONTENT } },
+    async ({ signIn }, reply) => {
+      await cancelDeletion(context, signIn.userId);
       return reply.code(204).send();
     },
   );

@@ -5,6 +5,7 @@ import { authRoutes } from './auth.js';
 import { insightRoutes } from './insights.js';
 import { intakeRoutes } from './intake.js';
 import { inviteRoutes } from './invites.js';
+import { mediaRoutes } from './media.js';
 import { projectRoutes } from './projects.js';
 import { resourceRoutes } from './resources.js';
 import { syncRoutes } from './sync.js';
@@ -25,6 +26,7 @@ async function openRoutes(app) {
 async function guardedRoutes(app) {
   app.addHook('onRequest', guard);
   accountRoutes(app);
+  app.register(mediaRoutes);
   projectRoutes(app);
   inviteRoutes(app);
   resourceRoutes(app);

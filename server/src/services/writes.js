@@ -8,6 +8,7 @@ import {
   Refusal,
   runAsync,
 } from '@startup-workspace/domain';
+import { findMedia } from '../db/media.js';
 import { readIdempotencyKey, storeIdempotencyKey } from '../db/receipts.js';
 import { findRecord } from '../db/records.js';
 import { spreadProfile } from './profiles.js';
@@ -19,6 +20,10 @@ import { calendarIn, requireKnownZone } from './zones.js';
 export async function performWrite(context, store, userId, write, editedAt) {
   const at = new Date(editedAt).toISOString();
   if (write.fields?.timeZone) requireKnownZone(write.fields.timeZone);
+  const picture =
+    write.fields?.cardImageKey && (await findMedia(store.trx, write.fields.cardImageKey));
+  if (picture && picture.projectId !== store.id)
+    throw Refusal.invalid({ cardImageKey: 'That picture isn’t in this project.' });
 
   const project = store.kind === 'project' ? await store.get('project', store.id) : undefined;
   const calendar = calendarIn(project?.timeZone ?? write.fields?.timeZone ?? 'UTC', context.now());

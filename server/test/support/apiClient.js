@@ -41,6 +41,7 @@ export function apiClient(server, { base = '', token = () => undefined } = {}) {
       status: reply.statusCode,
       body: isJson ? reply.json() : reply.body,
       headers: reply.headers,
+      bytes: reply.rawPayload,
     };
     checkReply(server, method, base + path, result);
     return result;

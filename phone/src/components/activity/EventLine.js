@@ -1,7 +1,7 @@
+import { FORMER_MEMBER } from '@startup-workspace/domain';
 import { StyleSheet } from 'react-native';
 import { useCalendar } from '@/device/clock';
 import { useAnyRecord } from '@/sync/hooks';
-import { FORMER_MEMBER } from '../tasks/labels';
 import { Avatar } from '../ui/Avatar';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';

@@ -5,6 +5,7 @@ import { onShortcut } from '@/device/shortcuts';
 import { useCan } from '@/sync/hooks';
 import { PAGE_PADDING, themedStyles } from '@/theme';
 import { Column } from '../layout/Page';
+import { oncePerDoubleTap } from '../ui/doubleTaps';
 import { Icon } from '../ui/Icon';
 import { isSheetOpen } from '../ui/sheet';
 import { Text } from '../ui/Text';
@@ -28,7 +29,7 @@ export function CaptureButton({ milestoneId }) {
         <Pressable
           role="button"
           aria-label="Capture"
-          onPress={() => openCapture({ milestoneId })}
+          onPress={oncePerDoubleTap(() => openCapture({ milestoneId }))}
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
           <Icon name="plus" tone="onPrimary" size={24} />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,12 +46,25 @@ function ProjectHeader() {
   );
 }
 
+/** In a browser a tab that is out of sight would still take the keyboard's focus. */
+function TabScreen({ children }) {
+  return (
+    <View inert={!useIsFocused()} style={styles.layout}>
+      {children}
+    </View>
+  );
+}
+
 export function TabsLayout() {
   useEffect(() => listenForQuickAction(), []);
   return (
     <View style={styles.layout}>
       <ProjectHeader />
-      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
+        screenOptions={{ headerShown: false }}
+      >
         {TABS.map(({ route }) => (
           <Tabs.Screen key={route} name={route} />
         ))}

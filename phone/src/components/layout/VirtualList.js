@@ -3,6 +3,7 @@ import { useScrollToTop } from 'expo-router';
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { keepFocusInOrder } from '@/device/listFocus';
 import { useActive } from '@/sync/hooks';
 import { LIST_END_SPACE, PAGE_PADDING } from '@/theme';
 import { Column } from './Page';
@@ -42,7 +43,7 @@ export function VirtualList({ items, components, header, footer, listRef, showin
     return <Component {...shared} {...own} />;
   }
   return (
-    <Column role="main" style={styles.fill}>
+    <Column ref={keepFocusInOrder} role="main" style={styles.fill}>
       <FlashList
         ref={list}
         data={items}

@@ -1,6 +1,7 @@
 import { openContact } from '@/navigation/destination';
 import { ChoiceField, EmailField, TextField } from '../ui/form';
 import { RecordSheet, useRecordForm } from '../ui/RecordSheet';
+import { CardImage } from './CardPicture';
 
 const BLANK = {
   name: '',
@@ -36,18 +37,31 @@ const toFields = ({ name, tags, strength, ...optional }) => ({
   strength: Number(strength),
 });
 
-export function ContactForm({ contact }) {
+/** A scanned `card` fills the form in. Its picture is reason enough to save, so it needs no name. */
+export function ContactForm({ contact, card, onSaved = contact ? undefined : openContact }) {
   const editing = useRecordForm({
     type: 'contact',
     record: contact,
-    blank: BLANK,
+    blank: { ...BLANK, ...card?.fields },
+    keepsDraft: !card,
     toValues,
-    toFields,
-    onSaved: contact ? undefined : openContact,
+    toFields: (values) =>
+      toFields(card && !values.name.trim() ? { ...values, name: 'Unnamed card' } : values),
+    onSaved,
   });
   const { control } = editing.form;
   return (
-    <RecordSheet title={contact ? 'Edit contact' : 'New contact'} editing={editing}>
+    <RecordSheet
+      title={contact ? 'Edit contact' : 'New contact'}
+      detail={
+        card &&
+        (Object.values(card.fields).some(Boolean)
+          ? 'Check what was read from the card.'
+          : 'No text could be read. You can still save the picture.')
+      }
+      editing={editing}
+    >
+      {card && <CardImage base64={card.base64} />}
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={control} name="company" label="Company" />
       <TextField control={control} name="role" label="Role" />

@@ -18,6 +18,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { openSheet } from '../ui/sheet';
 import { Text } from '../ui/Text';
 import { useFirstFew } from '../ui/useFirstFew';
+import { CardPicture } from './CardPicture';
 import { ContactForm } from './ContactForm';
 import { FollowUpForm } from './FollowUpForm';
 import { FollowUpRow } from './FollowUpRow';
@@ -160,6 +161,7 @@ export function ContactScreen() {
         </Row>
       )}
       <Details contact={contact} />
+      <CardPicture contact={contact} />
       <FollowUps contact={contact} canEdit={canEdit} />
       <Log contact={contact} canEdit={canEdit} />
     </Page>

@@ -1,4 +1,5 @@
 import { ascending, folded, searcher } from '@startup-workspace/domain';
+import { router } from 'expo-router';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { openContact } from '@/navigation/destination';
@@ -99,6 +100,12 @@ export function PeopleScreen() {
           {canEdit && (
             <View style={styles.add}>
               <IconButton
+                icon="card-account-details-outline"
+                label="Scan a card"
+                tone="link"
+                onPress={() => router.push('/scan')}
+              />
+              <IconButton
                 icon="account-plus-outline"
                 label="New contact"
                 tone="link"
@@ -138,6 +145,6 @@ export function PeopleScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   controls: { paddingHorizontal: PAGE_PADDING, paddingTop: 12, paddingBottom: 8, gap: 4 },
-  add: { marginLeft: 4, marginRight: -8 },
+  add: { flexDirection: 'row', marginLeft: 4, marginRight: -8 },
   tags: { gap: 8 },
 });

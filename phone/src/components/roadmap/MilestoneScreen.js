@@ -59,7 +59,7 @@ function Overview({ milestone, tasks, openCount }) {
       <SectionHeader title="Open tasks" count={openCount} action={canEdit ? link : undefined} />
       {canEdit && (
         <Card padded={false} style={styles.adder}>
-          <AddRow label="Add a task" onAdd={add} />
+          <AddRow label="Add a task" draftKey={`draft/${milestone.id}/task`} onAdd={add} />
         </Card>
       )}
     </View>

@@ -1,7 +1,10 @@
 import { can, countOf, durationText, updateWrite } from '@startup-workspace/domain';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
+import { exportAccount } from '@/api/accountApi';
 import { signOut } from '@/auth/session';
+import { saveFile } from '@/device/files';
 import { PROJECT_PAGES } from '@/navigation/tables';
 import {
   useActive,
@@ -15,6 +18,7 @@ import { perform, reporting } from '@/sync/perform';
 import { Header } from '../layout/Header';
 import { Page } from '../layout/Page';
 import { CAPACITY_CHOICES, useCapacity } from '../plan/useCapacity';
+import { unsavedTextCount } from '../tasks/useTaskText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -51,19 +55,46 @@ function ProjectPages() {
   );
 }
 
+function ExportData() {
+  const { client } = useActive();
+  const [isBusy, setIsBusy] = useState(false);
+  function start() {
+    if (isBusy) return;
+    setIsBusy(true);
+    reporting(
+      exportAccount(client).then((bytes) =>
+        saveFile('startup-workspace.zip', 'application/zip', bytes),
+      ),
+    ).then(() => setIsBusy(false));
+  }
+  return (
+    <ListItem
+      icon="download-outline"
+      title="Export my data"
+      detail={isBusy ? 'Preparing the archive…' : 'Your account and projects, with card pictures'}
+      onPress={start}
+    />
+  );
+}
+
 function SignOut() {
-  const { engine } = useActive();
+  const active = useActive();
+  const { engine, cards, preferences } = active;
   const refused = useSyncStatus((status) => status.notSaved.length);
   async function ask() {
     // From storage, since another tab or a project that is not open may have some.
     await engine.scopesWithQueue();
-    const unsent = engine.status.getState().waiting + refused;
-    if (unsent === 0) return signOut();
+    const unsent =
+      engine.status.getState().waiting +
+      refused +
+      unsavedTextCount(preferences) +
+      (await cards.count());
+    if (unsent === 0) return signOut(active);
     return confirm({
       title: `${countOf(unsent, 'change')} not on the server`,
       text: 'Signing out clears this device, so those changes would be lost. Stay signed in until they are sent to keep them.',
       action: 'Sign out anyway',
-      onConfirm: () => reporting(signOut()),
+      onConfirm: () => reporting(signOut(active)),
     });
   }
   return (
@@ -117,7 +148,14 @@ export function SettingsScreen() {
           after={chevron}
           onPress={() => router.navigate('/projects')}
         />
+        <ExportData />
         <SignOut />
+        <ListItem
+          icon="account-remove-outline"
+          tone="errorText"
+          title="Delete account"
+          onPress={() => router.push('/delete-account')}
+        />
       </Card>
     </Page>
   );

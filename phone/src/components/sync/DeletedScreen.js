@@ -3,6 +3,7 @@ import {
   can,
   capitalized,
   dayText,
+  FORMER_MEMBER,
   isRecentlyDeleted,
   RECORD_TYPES,
   RESTORE_DAYS,
@@ -15,7 +16,6 @@ import { perform } from '@/sync/perform';
 import { Header } from '../layout/Header';
 import { Page } from '../layout/Page';
 import { cardItems, VirtualList } from '../layout/VirtualList';
-import { FORMER_MEMBER } from '../tasks/labels';
 import { CardRow } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ListItem } from '../ui/ListItem';

@@ -5,6 +5,7 @@ import { useActive, useProjectScope, useSyncStatus } from '@/sync/hooks';
 import { Column } from '../layout/Page';
 import { Notice } from '../ui/Notice';
 import { TextLink } from '../ui/TextLink';
+import { DeletionNotices } from './DeletionNotices';
 import { RestoredNotice } from './RestoredNotice';
 
 function Trouble() {
@@ -56,6 +57,7 @@ export function SyncStrip() {
   return (
     <Column>
       <Trouble />
+      <DeletionNotices style={styles.strip} />
       {isFull && (
         <Notice
           kind="error"

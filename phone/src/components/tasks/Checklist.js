@@ -60,6 +60,7 @@ export function Checklist({ taskId, canEdit }) {
         {canEdit && (
           <AddRow
             label="Add an item"
+            draftKey={`draft/${taskId}/item`}
             onAdd={(text) => scope.write([createWrite('checklistItem', newId(), { taskId, text })])}
           />
         )}

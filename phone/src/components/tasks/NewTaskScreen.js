@@ -1,9 +1,9 @@
 import { createWrite, planWrite } from '@startup-workspace/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { newId } from '@/device/ids';
 import { goBack } from '@/navigation/destination';
-import { useActive, useProjectScope, useUserId } from '@/sync/hooks';
+import { useActive, useCan, useProjectScope, useUserId } from '@/sync/hooks';
 import { quoted, writeWithUndo } from '@/sync/perform';
 import { Header } from '../layout/Header';
 import { Page } from '../layout/Page';
@@ -18,6 +18,7 @@ import { TextFields } from './TextFields';
 export function NewTaskScreen() {
   const scope = useProjectScope();
   const userId = useUserId();
+  const canEdit = useCan('work.edit');
   const { preferences } = useActive();
   const { dueDate = null, milestoneId = null } = useLocalSearchParams();
   const draftKey = `draft/${scope.id}/new`;
@@ -48,6 +49,7 @@ export function NewTaskScreen() {
     goBack();
   });
 
+  if (!canEdit) return <Redirect href="/" />;
   const task = { ...BLANK_TASK, ...choices };
   const footer = (
     <Button busy={form.formState.isSubmitting} onPress={submit}>

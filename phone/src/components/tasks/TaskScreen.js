@@ -31,7 +31,7 @@ import { FieldChips } from './FieldChips';
 import { PlanChip } from './PlanChip';
 import { useTaskActions } from './taskActions';
 import { Links, TextFields } from './TextFields';
-import { useTaskText } from './useTaskText';
+import { useTaskText, useUnsavedText } from './useTaskText';
 
 function Standing({ task, plans, canEdit }) {
   const { today } = useCalendar();
@@ -69,6 +69,25 @@ function Standing({ task, plans, canEdit }) {
         />
       )}
     </>
+  );
+}
+
+/** What someone was typing when they lost the right to edit. */
+function UnsavedText({ taskId }) {
+  const text = useUnsavedText(taskId);
+  if (!text) return null;
+  return (
+    <Notice
+      kind="warning"
+      text="You can no longer edit, so this was not saved"
+      after={
+        <TextLink tone="warning" onPress={() => copyText(text)}>
+          Copy
+        </TextLink>
+      }
+    >
+      <Text selectable>{text}</Text>
+    </Notice>
   );
 }
 
@@ -154,6 +173,7 @@ function TaskEditor({ task }) {
           </Text>
           {task.notes ? <Text selectable>{task.notes}</Text> : null}
           <Links text={task.notes ?? ''} />
+          <UnsavedText taskId={task.id} />
         </>
       )}
       <FormError control={control} />

@@ -12,8 +12,6 @@ export const DEADLINE_TITLES = {
   undated: 'No deadline',
 };
 
-export const FORMER_MEMBER = 'Former member';
-
 /** How a task that is still being entered looks to the field menus. */
 export const BLANK_TASK = {
   kind: 'task',

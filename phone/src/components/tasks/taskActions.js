@@ -7,6 +7,7 @@ import {
   deleteWrite,
   editTaskWrites,
   passesDeadline,
+  planItemId,
   planWrite,
   reopenWrite,
   skippedTo,
@@ -114,7 +115,7 @@ function taskActionsOf(scope, userId) {
     unplan: (task) =>
       perform(
         scope,
-        [deleteWrite('planItem', planItemOf(task).id)],
+        [deleteWrite('planItem', planItemId(userId, task.id))],
         `Took ${nameOf([task])} out of your plan`,
       ),
 

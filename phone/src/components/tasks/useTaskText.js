@@ -1,16 +1,29 @@
 import { isLive, updateWrite } from '@startup-workspace/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { withLock } from '@/device/otherTabs';
-import { useActive, useProjectScope } from '@/sync/hooks';
+import { useActive, usePreference, useProjectScope } from '@/sync/hooks';
 import { showFailure } from '../ui/form';
 import { showToast } from '../ui/toast';
+
+const PAUSE_MS = 2000;
+const TEXT_DRAFTS = 'draft/text/';
+
+/** The text typed into a task that could not be saved. */
+export const useUnsavedText = (taskId) =>
+  Object.values(usePreference(`${TEXT_DRAFTS}${taskId}`)[0] ?? {}).join('\n');
+
+/** How many tasks hold typed text that is not saved. */
+export const unsavedTextCount = (preferences) =>
+  Object.entries(preferences.store.getState()).filter(
+    ([key, draft]) => draft && key.startsWith(TEXT_DRAFTS),
+  ).length;
 
 const textOf = (task) => ({ title: task.title, notes: task.notes ?? '' });
 
 /** What has been typed into a task and not saved yet. It is stored, so it outlives the app. */
 function draftOf(preferences, taskId) {
-  const key = `draft/${taskId}`;
+  const key = `${TEXT_DRAFTS}${taskId}`;
   const read = () => preferences.store.getState()[key] ?? {};
   const write = (fields) =>
     preferences.set({ [key]: Object.keys(fields).length > 0 ? fields : undefined });
@@ -33,7 +46,7 @@ async function saveDraft(scope, taskId, draft) {
     if (!isLive(task)) break;
     try {
       const value = name === 'notes' ? text || null : text;
-      if (text !== textOf(task)[name])
+      if ((name === 'title' ? text.trim() : text) !== textOf(task)[name])
         await scope.write([updateWrite('task', taskId, { [name]: value })]);
       draft.settle({ [name]: text });
     } catch (error) {
@@ -44,7 +57,7 @@ async function saveDraft(scope, taskId, draft) {
 }
 
 /**
- * The title and notes of the editor. They save on leaving the field or the screen. A teammate's edit
+ * The title and notes of the editor. They save at a pause, and on leaving the field or the screen. A teammate's edit
  * shows only in a field that has nothing typed in it, and a delete keeps the typing for a restore.
  */
 export function useTaskText(task) {
@@ -52,12 +65,15 @@ export function useTaskText(task) {
   const draft = draftOf(useActive().preferences, task.id);
   const form = useForm({ defaultValues: { ...textOf(task), ...draft.read() } });
 
-  const showLatest = useEffectEvent(() => {
-    for (const [name, text] of Object.entries(textOf(task))) {
-      if (!(name in draft.read())) form.setValue(name, text);
+  const typing = useRef({ name: null, pause: null });
+
+  function showLatest() {
+    for (const [name, text] of Object.entries(textOf(scope.view.get('task', task.id) ?? task))) {
+      if (!(name in draft.read()) && name !== typing.current.name) form.setValue(name, text);
     }
-  });
-  useEffect(() => showLatest(), [task.title, task.notes]);
+  }
+  const onTaskChange = useEffectEvent(showLatest);
+  useEffect(() => onTaskChange(), [task.title, task.notes]);
 
   // One save at a time: leaving a field by going back asks for two.
   const saveInTurn = () => withLock(`draft/${task.id}`, () => saveDraft(scope, task.id, draft));
@@ -67,11 +83,18 @@ export function useTaskText(task) {
   });
   useEffect(() => () => void saveOnLeaving(), []);
 
+  function onType(name, text) {
+    draft.type(name, text);
+    clearTimeout(typing.current.pause);
+    typing.current = { name, pause: setTimeout(saveInTurn, PAUSE_MS) };
+  }
   async function save() {
+    typing.current.name = null;
     const failures = await saveInTurn();
     form.clearErrors();
     for (const failure of failures) showFailure(form, failure);
+    showLatest();
     return failures.length === 0;
   }
-  return { control: form.control, onType: draft.type, save };
+  return { control: form.control, onType, save };
 }

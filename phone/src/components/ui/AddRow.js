@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePreference } from '@/sync/hooks';
 import { BareInput } from './BareInput';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
@@ -7,15 +8,16 @@ import { Row } from './Row';
 import { TextLink } from './TextLink';
 
 /** A line that adds to a list in place and stays ready for the next. `onAdd(text)` may throw. */
-export function AddRow({ label, onAdd }) {
-  const [text, setText] = useState('');
+export function AddRow({ label, draftKey, onAdd }) {
+  const [text, setDraft] = usePreference(draftKey, '');
+  const setText = (typed) => setDraft(typed || undefined);
   const [error, setError] = useState(null);
   function add() {
     if (!text.trim()) return;
     setText('');
     setError(null);
     onAdd(text).catch(({ message }) => {
-      setText((typedSince) => text + typedSince);
+      setText(text);
       setError(message);
     });
   }

@@ -1,13 +1,21 @@
-import { useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { themedStyles, TOUCH_SIZE, type, useColors } from '@/theme';
 
+function fitToText(textarea) {
+  textarea.style.height = 'auto';
+  if (textarea.value) textarea.style.height = `${textarea.scrollHeight}px`;
+}
+
 /** A text field without a frame. With `multiline` it grows with its text. */
-export function BareInput({ label, variant = 'body', style, onEnter, ...props }) {
+export function BareInput({ label, variant = 'body', style, onEnter, ref, ...props }) {
   const styles = useStyles();
-  // Phones grow a field by themselves; a browser's textarea has to be told.
-  const [height, setHeight] = useState(0);
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current);
+  // Phones fit a field to its text by themselves; a browser's textarea has to be measured.
   const growing = Platform.OS === 'web' && props.multiline;
+  const fit = () => growing && fitToText(input.current);
+  useLayoutEffect(() => void fit());
   // The web has no `submitBehavior`, so there Enter is caught as a key.
   function submitOnEnter(event) {
     const { key, shiftKey, isComposing } = event.nativeEvent;
@@ -23,11 +31,9 @@ export function BareInput({ label, variant = 'body', style, onEnter, ...props })
     <TextInput
       aria-label={label}
       placeholderTextColor={useColors().muted}
-      style={[styles.input, type[variant], growing && props.value && { height }, style]}
-      {...(growing && {
-        rows: 1,
-        onContentSizeChange: (event) => setHeight(event.nativeEvent.contentSize.height),
-      })}
+      ref={input}
+      style={[styles.input, type[variant], style]}
+      {...(growing && { rows: 1, onLayout: fit })}
       {...(onEnter && submitting)}
       {...props}
     />

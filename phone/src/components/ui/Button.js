@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { TOUCH_SIZE, useColors } from '@/theme';
+import { oncePerDoubleTap } from './doubleTaps';
 
 /** `mode` is `contained`, `outlined` or `text`. While `busy` it shows a spinner and takes no press. */
 export function Button({
@@ -18,7 +19,7 @@ export function Button({
     <PaperButton
       mode={mode}
       loading={busy}
-      onPress={() => busy || onPress()}
+      onPress={oncePerDoubleTap(() => busy || onPress())}
       buttonColor={isFilled && danger ? colors.errorText : undefined}
       textColor={isFilled ? undefined : accent}
       style={[styles.button, mode === 'outlined' && { borderColor: accent }, style]}

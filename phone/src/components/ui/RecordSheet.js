@@ -25,13 +25,15 @@ export function useRecordForm({
   record,
   blank,
   fixed,
+  keepsDraft = true,
   toValues = same,
   toFields = same,
   onSaved,
 }) {
   const scope = useProjectScope();
   const { preferences } = useActive();
-  const draftKey = `draft/${record?.id ?? [scope.id, type, ...Object.values(fixed ?? {})].join('/')}`;
+  const subject = record?.id ?? [scope.id, type, ...Object.values(fixed ?? {})].join('/');
+  const draftKey = keepsDraft ? `draft/${subject}` : null;
   const [initial] = useState(() => {
     const values = record ? toValues(record) : blank;
     return Object.fromEntries(
@@ -45,7 +47,8 @@ export function useRecordForm({
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => preferences.set({ [draftKey]: differing(values, initial) }),
+        callback: ({ values }) =>
+          draftKey && preferences.set({ [draftKey]: differing(values, initial) }),
       }),
     [form, preferences, draftKey, initial],
   );
@@ -58,7 +61,7 @@ export function useRecordForm({
     if (Object.keys(fields).length > 0)
       await scope.write([(record ? updateWrite : createWrite)(type, id, fields)]);
     closeSheet();
-    preferences.set({ [draftKey]: undefined });
+    if (draftKey) preferences.set({ [draftKey]: undefined });
     onSaved?.(id);
   });
   return { form, submit, isSaving: form.formState.isSubmitting };

@@ -16,9 +16,18 @@ export function showFailure(form, error) {
   if (named.length === 0) form.setError('root', { message: error.message });
 }
 
+const saving = new WeakSet();
+
 /** A submit handler. The rules live in `domain`, so `save(values)` validates by throwing. */
-export const submitWith = (form, save) =>
-  form.handleSubmit((values) => save(values).catch((error) => showFailure(form, error)));
+export const submitWith = (form, save) => async () => {
+  // A second Enter during the save must not make a second record.
+  if (saving.has(form.control)) return;
+  saving.add(form.control);
+  const submit = form.handleSubmit((values) =>
+    save(values).catch((error) => showFailure(form, error)),
+  );
+  await submit().finally(() => saving.delete(form.control));
+};
 
 export function FormError({ control }) {
   const { errors } = useFormState({ control });

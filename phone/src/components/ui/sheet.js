@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { onBrowserBack } from '@/device/shortcuts';
 import { COLUMN_WIDTH, PAGE_PADDING, radius, themedStyles } from '@/theme';
+import { oncePerDoubleTap } from './doubleTaps';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
@@ -27,6 +29,7 @@ export function SheetHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useEffect(() => closeSheet, []);
+  useEffect(() => onBrowserBack(closeSheet), []);
   if (!content) return null;
   return (
     <Modal
@@ -43,7 +46,12 @@ export function SheetHost() {
         <View key={count} style={[styles.sheet, { paddingBottom: insets.bottom + 8 }]}>
           {content}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.scrim} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={oncePerDoubleTap(closeSheet)}
+          style={styles.scrim}
+        />
       </KeyboardAvoidingView>
     </Modal>
   );

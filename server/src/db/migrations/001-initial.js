@@ -50,6 +50,12 @@ export async function up(db, dialect) {
     { indexes: [['projectId']], unique: [['hash']] },
   );
 
+  await table(
+    'media',
+    { key: 'text', projectId: 'text', createdAt: 'text' },
+    { key: ['key'], indexes: [['projectId']] },
+  );
+
   await table('scopes', {
     id: 'text',
     kind: 'text',
@@ -98,7 +104,14 @@ export async function up(db, dialect) {
   await recordTable('project', { name: 'text', stage: 'text', timeZone: 'text', ownerId: 'text' });
   await recordTable(
     'membership',
-    { userId: 'text', role: 'text', displayName: 'text', email: 'text', joinedAt: 'text' },
+    {
+      userId: 'text',
+      role: 'text',
+      displayName: 'text',
+      email: 'text',
+      joinedAt: 'text',
+      leavingAt: 'text?',
+    },
     [CREATION],
   );
   await recordTable('milestone', {

@@ -1,0 +1,105 @@
+import { mkdirSync, renameSync } from 'node:fs';
+import sharp from 'sharp';
+import { inRoot } from '../../scripts/shell.js';
+import { browserOptions } from '../support/browser.js';
+import { expect, expectOnServer, test } from '../support/fixtures.js';
+
+const VIDEO = inRoot('.cache/card.mjpeg');
+const LINES = [
+  'Lena Park',
+  'Managing Partner',
+  'Northwind Ventures',
+  'lena@northwind.example',
+  '+1 415 555 0134',
+];
+
+const { args, ...options } = browserOptions();
+test.use({
+  launchOptions: {
+    ...options,
+    args: [
+      ...args,
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${VIDEO}`,
+    ],
+  },
+});
+
+// What the camera sees: a card on a desk, and beside it words that the guide frame must leave out.
+test.beforeAll(async () => {
+  const text = (words, y) =>
+    `<text x="220" y="${y}" font-family="sans-serif" font-size="48">${words}</text>`;
+  const scene = `<svg width="1280" height="960"><rect width="1280" height="960" fill="#fff"/>
+    ${text('stray@outside.example', 70)}${LINES.map((line, i) => text(line, 300 + 95 * i)).join('')}</svg>`;
+  mkdirSync(inRoot('.cache'), { recursive: true });
+  await sharp(Buffer.from(scene)).jpeg({ quality: 95 }).toFile(`${VIDEO}.${process.pid}`);
+  renameSync(`${VIDEO}.${process.pid}`, VIDEO);
+});
+
+async function scanning(device, project, contextOptions) {
+  const app = await device(project, contextOptions);
+  await app.tab('People');
+  await app.tap('Scan a card');
+  return app;
+}
+
+test('check 5: with the camera denied, the screen explains why and offers manual entry', async ({
+  device,
+  project,
+}) => {
+  const app = await scanning(device, project, { permissions: [] });
+  await expect(app.heading('Scanning needs the camera')).toBeVisible();
+  await app.tap('Enter details by hand');
+  await app.field('Name').fill('Lena Park');
+  await app.tap('Save');
+  await expectOnServer(project, '/contacts', 'name', ['Lena Park']);
+});
+
+test('check 6: a scanned card is cropped under 1 MB, and its fields are pre-filled and editable', async ({
+  device,
+  project,
+}) => {
+  const app = await scanning(device, project, { permissions: ['camera'] });
+  await app.tap('Scan card');
+  await expect(app.field('Name')).toHaveValue('Lena Park', { timeout: 90_000 });
+  await app.field('Role').fill('Partner');
+  await app.tap('Save');
+  await expect
+    .poll(() => project.list('/contacts'))
+    .toMatchObject([
+      {
+        role: 'Partner',
+        company: LINES[2],
+        email: LINES[3],
+        phone: LINES[4],
+        cardImageKey: expect.any(String),
+      },
+    ]);
+  const { bytes } = await project.user.send(
+    'GET',
+    `/media/${(await project.list('/contacts'))[0].cardImageKey}`,
+  );
+  const { width, height } = await sharp(bytes).metadata();
+  expect(bytes.length).toBeLessThan(1_000_000);
+  expect(width / height).toBeCloseTo(1.65, 1);
+  await expect(app.page.getByRole('img', { name: 'Business card' }).first()).toBeAttached();
+});
+
+test('an unread card is saved, and its upload survives a failure, a restart and a 413', async ({
+  device,
+  project,
+}) => {
+  const app = await scanning(device, project, { permissions: ['camera'], serviceWorkers: 'block' });
+  await app.page.context().route(/\/ocr\/|\/media$/, (route) => route.abort());
+  await app.tap('Scan card');
+  await expect(app.text('No text could be read.')).toBeVisible();
+  await app.tap('Save');
+  await expect(app.text('not uploaded yet')).toBeVisible();
+  await expectOnServer(project, '/contacts', 'cardImageKey', [null]);
+
+  await app.page.context().unrouteAll();
+  const tooLarge = { status: 413, json: { error: { code: 'too_large', message: 'Too large' } } };
+  await app.page.route('**/media', (route) => route.fulfill(tooLarge), { times: 1 });
+  await app.page.reload();
+  await expectOnServer(project, '/contacts', 'cardImageKey', [expect.any(String)]);
+});

@@ -1,0 +1,73 @@
+// Keyboards, double taps and the browser's own buttons.
+import { addTasks, expect, expectOnServer, test } from '../support/fixtures.js';
+
+const jobs = (count) =>
+  Array.from({ length: count }, (_, i) => ({ title: `Job ${i}`, dueDate: '2027-01-06' }));
+
+test('the keyboard works down Today in the order shown', async ({ device, project }) => {
+  await addTasks(project, jobs(30));
+  const app = await device(project);
+  await app.task('Job 0').focus();
+  for (const next of [1, 2, 3]) {
+    await app.page.keyboard.press('Space');
+    await expect(app.task(`Job ${next}`)).toBeFocused();
+  }
+  await expectOnServer(project, '/tasks?status=done', 'title', ['Job 0', 'Job 1', 'Job 2']);
+  for (let next = 4; next < 20; next += 1) {
+    await expect(app.task(`Job ${next}`)).toBeAttached();
+    for (let i = 0; i < 3; i += 1) await app.page.keyboard.press('Tab');
+    await expect(app.task(`Job ${next}`)).toBeFocused();
+  }
+});
+
+test('a double tap completes one task', async ({ device, project }) => {
+  await addTasks(project, jobs(3));
+  const app = await device(project);
+  await app.page.clock.setFixedTime('2027-01-06T12:01:00Z');
+  const { x, y } = await app.task('Job 0').boundingBox();
+  await app.task('Job 0').click();
+  await app.expectTasks(['Job 1', 'Job 2']);
+  await app.page.mouse.move(x + 22, y + 22);
+  await app.page.mouse.down({ clickCount: 2 });
+  await app.page.mouse.up({ clickCount: 2 });
+  await app.tap('Undo');
+  await app.expectTasks(['Job 0', 'Job 1', 'Job 2']);
+});
+
+test('two quick Enters add one task', async ({ device, project }) => {
+  const app = await device(project);
+  await app.page.goto('/new-task');
+  await app.field('Title').fill('Once');
+  await app.field('Title').evaluate((field) => {
+    for (let i = 0; i < 2; i += 1)
+      field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+  });
+  await app.capture('After');
+  await expectOnServer(project, '/tasks', 'title', ['Once', 'After']);
+});
+
+test('notes save after a pause and shrink again, and the browser’s Back closes a sheet and keeps a typed item', async ({
+  device,
+  project,
+}) => {
+  await addTasks(project, jobs(1));
+  const app = await device(project);
+  await app.tap(app.row('Job 0'));
+  const height = async () => (await app.field('Notes').boundingBox()).height;
+  await app.field('Notes').fill('line\n'.repeat(30));
+  await expect.poll(height).toBeGreaterThan(400);
+  await app.field('Notes').fill('Short');
+  await expect.poll(height).toBeLessThan(60);
+  await expectOnServer(project, '/tasks', 'notes', ['Short']);
+
+  await app.tap('Priority');
+  await app.page.goBack();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await app.tap(app.row('Job 0'));
+  await app.field('Add an item').fill('Half a step');
+  await app.page.goBack();
+  await app.tap(app.row('Job 0'));
+  await expect(
+    app.checkbox('Half a step').or(app.page.locator('input[value="Half a step"]')),
+  ).toBeVisible();
+});

@@ -1,0 +1,102 @@
+// Loaded lazily, with the camera and the text recogniser.
+import { cardFieldsOf, cropOf, guideIn } from '@startup-workspace/domain';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { compressed } from '@/device/pictures';
+import { recognizeLines } from '@/device/textRecognition';
+import { reporting } from '@/sync/perform';
+import { radius } from '@/theme';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Text } from '../ui/Text';
+
+/** `onCard` gets the picture as `base64` and the `fields` that were read, which may all be empty. */
+export default function CardCamera({ onCard, onManual }) {
+  const [permission, askAgain] = useCameraPermissions({ request: true });
+  const camera = useRef(null);
+  const [preview, setPreview] = useState(null);
+  const [state, setState] = useState('starting');
+
+  async function scan() {
+    setState('reading');
+    const photo = await camera.current.takePictureAsync({ shutterSound: false });
+    const { uri, base64 } = await compressed(photo.uri, { crop: cropOf(preview, photo) });
+    // A card that cannot be read is still worth keeping.
+    onCard({ base64, fields: cardFieldsOf(await recognizeLines(uri).catch(() => [])) });
+  }
+
+  const manual = (
+    <Button mode="outlined" onPress={onManual}>
+      Enter details by hand
+    </Button>
+  );
+  if (!permission?.granted || state === 'failed') {
+    const why =
+      state === 'failed'
+        ? 'The camera could not be started.'
+        : 'Allow it in this device’s settings to scan.';
+    return (
+      <EmptyState
+        icon="camera-off-outline"
+        title="Scanning needs the camera"
+        text={`It photographs the card, and the text is read on this device. ${why}`}
+      >
+        {permission?.canAskAgain && state !== 'failed' && (
+          <Button onPress={askAgain}>Allow the camera</Button>
+        )}
+        {manual}
+      </EmptyState>
+    );
+  }
+  const guide = preview && guideIn(preview);
+  return (
+    <>
+      <View style={styles.preview} onLayout={({ nativeEvent }) => setPreview(nativeEvent.layout)}>
+        <CameraView
+          ref={camera}
+          facing="back"
+          style={styles.camera}
+          onCameraReady={() => setState('ready')}
+          onMountError={() => setState('failed')}
+        />
+        {guide && (
+          <View
+            style={[
+              styles.guide,
+              { left: guide.x, top: guide.y, width: guide.width, height: guide.height },
+            ]}
+          />
+        )}
+      </View>
+      <Text tone="muted" role="status">
+        {state === 'reading' ? 'Reading the card…' : 'Fit the card inside the frame.'}
+      </Text>
+      <Button
+        disabled={state === 'starting'}
+        busy={state === 'reading'}
+        onPress={() => reporting(scan()).then(() => setState('ready'))}
+      >
+        Scan card
+      </Button>
+      {manual}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    aspectRatio: 4 / 3,
+    borderRadius: radius.tile,
+    overflow: 'hidden',
+    backgroundColor: '#000000',
+  },
+  camera: { flex: 1 },
+  guide: {
+    position: 'absolute',
+    borderWidth: 2,
+    borderColor: '#ffffff',
+    borderRadius: radius.card,
+    boxShadow: '0 0 0 400px rgba(0,0,0,0.45)',
+  },
+});

@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+import { Image, StyleSheet } from 'react-native';
+import { fetchPicture } from '@/api/mediaApi';
+import { uriOf } from '@/device/pictures';
+import { useActive } from '@/sync/hooks';
+import { radius } from '@/theme';
+import { Text } from '../ui/Text';
+
+export function CardImage({ base64 }) {
+  return (
+    <Image
+      accessibilityLabel="Business card"
+      source={{ uri: uriOf(base64) }}
+      resizeMode="contain"
+      style={styles.card}
+    />
+  );
+}
+
+/** A contact's card: from the server, or from the device while it waits for its upload. */
+export function CardPicture({ contact: { id, cardImageKey } }) {
+  const { client, cards } = useActive();
+  const { data, isError } = useQuery({
+    queryKey: ['card', id, cardImageKey],
+    queryFn: async () =>
+      cardImageKey
+        ? fromByteArray(new Uint8Array(await fetchPicture(client, cardImageKey)))
+        : ((await cards.waitingFor(id)) ?? null),
+    placeholderData: (previous) => previous,
+    networkMode: 'always',
+    staleTime: Infinity,
+    retry: false,
+  });
+  if (isError) return <Text variant="meta">The card’s picture needs a connection.</Text>;
+  if (!data) return null;
+  return (
+    <>
+      <CardImage base64={data} />
+      {!cardImageKey && (
+        <Text variant="meta">This picture is not uploaded yet. It will go by itself.</Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: '100%', aspectRatio: 1.65, maxHeight: 240, borderRadius: radius.card },
+});

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { isLive, notFound, Refusal, requirePermission } from '@startup-workspace/domain';
+import { addMedia, findMedia } from '../db/media.js';
+import { findRecord } from '../db/records.js';
+
+const MOST_PIXELS = 40_000_000;
+
+export const mediaPath = ({ config }, key) => path.join(config.dataDir, 'media', `${key}.jpg`);
+
+async function requireRole({ db }, projectId, userId, noun) {
+  const membership = await findRecord(db, 'membership', projectId, userId);
+  if (!isLive(membership)) throw notFound(noun);
+  return membership.role;
+}
+
+/** The picture upright and encoded anew, which leaves its location and every other tag behind. */
+async function cleaned(bytes) {
+  const { default: sharp } = await import('sharp');
+  try {
+    const image = sharp(bytes, { limitInputPixels: MOST_PIXELS });
+    if ((await image.metadata()).format === 'jpeg')
+      return await image.rotate().jpeg({ quality: 85 }).toBuffer();
+  } catch {
+    // Unreadable, which gets the same answer as another format.
+  }
+  throw Refusal.invalid({ file: 'The file must be a JPEG picture of at most 40 megapixels.' });
+}
+
+/** `read()` gives the upload's bytes, and is called only for someone who may add to the project. */
+export async function storeMedia(context, projectId, userId, read) {
+  requirePermission(await requireRole(context, projectId, userId, 'project'), 'people.edit');
+  const picture = await cleaned(await read());
+  const key = randomUUID();
+  await mkdir(path.dirname(mediaPath(context, key)), { recursive: true });
+  await writeFile(mediaPath(context, key), picture, { flush: true });
+  await addMedia(context.db, { key, projectId, createdAt: context.nowIso() });
+  return key;
+}
+
+/** The file of a key, for a member of its project. */
+export async function mediaFileFor(context, key, userId) {
+  const media = await findMedia(context.db, key);
+  if (!media) throw notFound('picture');
+  await requireRole(context, media.projectId, userId, 'picture');
+  return mediaPath(context, key);
+}
+
+export const removeMediaFiles = (context, keys) =>
+  Promise.all(keys.map((key) => rm(mediaPath(context, key), { force: true })));
