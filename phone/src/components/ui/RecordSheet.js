@@ -74,14 +74,18 @@ export function RecordSheet({
   children,
   below,
 }) {
-  return (
-    <Sheet padded title={title} detail={detail}>
-      {children}
+  const footer = (
+    <>
       <FormError control={form.control} />
       <Button busy={isSaving} onPress={submit}>
         Save
       </Button>
       {below}
+    </>
+  );
+  return (
+    <Sheet padded title={title} detail={detail} footer={footer}>
+      {children}
     </Sheet>
   );
 }
