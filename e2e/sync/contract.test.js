@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 import { completeWrite, deleteWrite, updateWrite } from '@startup-workspace/domain';
 import { fetchActivity } from '../../phone/src/api/activityApi.js';
-import { signIn, signOut, signUp } from '../../phone/src/api/authApi.js';
+import { signIn, signOut, signUp } from '../../phone/src/api/signInApi.js';
 import { createHttp } from '../../phone/src/api/client.js';
 import { acceptInvite, sendInvite } from '../../phone/src/api/invitesApi.js';
 import { adapterOver } from '../../phone/test/adapters.js';

@@ -2,7 +2,7 @@
 // so opening the app never waits for the network.
 import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { signOut as endSignIn } from '../api/authApi';
+import { signOut as endSignIn } from '../api/signInApi';
 import { createHttp, createUserClient } from '../api/client';
 import { Unreachable } from '../api/errors';
 import { createSyncApi } from '../api/syncApi';

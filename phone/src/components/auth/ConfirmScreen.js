@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { confirmEmail } from '@/api/authApi';
+import { confirmEmail } from '@/api/signInApi';
 import { useActive } from '@/sync/hooks';
 import { Button } from '../ui/Button';
 import { Loading } from '../ui/EmptyState';

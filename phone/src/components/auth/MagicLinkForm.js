@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { verifyMagicLink } from '@/api/authApi';
+import { verifyMagicLink } from '@/api/signInApi';
 import { beginSession } from '@/auth/session';
 import { Button } from '../ui/Button';
 import { CheckField } from '../ui/CheckField';

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { requestMagicLink, signIn, signUp } from '@/api/authApi';
+import { requestMagicLink, signIn, signUp } from '@/api/signInApi';
 import { beginSession, httpFor, useSession } from '@/auth/session';
 import { fixedServerUrl } from '@/device/host';
 import { takeDestination } from '@/navigation/destination';

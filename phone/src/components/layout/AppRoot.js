@@ -6,7 +6,7 @@ import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { queryClient, useSession } from '@/auth/session';
 import { canRunHere } from '@/device/host';
 import { SchemeContext, themedStyles, useColors } from '@/theme';
-import { paperThemes } from '@/theme/paperTheme';
+import { paperThemes } from '@/theme/paperColors';
 import { EmptyState } from '../ui/EmptyState';
 import { ToastHost } from '../ui/toast';
 

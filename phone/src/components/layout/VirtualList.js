@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { keepFocusInOrder } from '@/device/listFocus';
 import { useActive } from '@/sync/hooks';
 import { LIST_END_SPACE, PAGE_PADDING } from '@/theme';
@@ -10,6 +10,18 @@ import { Column } from './Page';
 
 // Rows beyond the screen's edge are drawn only once the user scrolls, so that a new list shows sooner.
 const DRAW_AHEAD = { still: 0, scrolling: 400 };
+
+/** A row's measurement can arrive after the list has shrunk, and FlashList throws at that. */
+function Cell({ index: _index, onLayout, ...props }) {
+  function measured(event) {
+    try {
+      onLayout(event);
+    } catch (error) {
+      if (!error.message.includes('index out of bounds')) throw error;
+    }
+  }
+  return <View onLayout={measured} {...props} />;
+}
 
 const keyOf = (item) => item.key;
 const kindOf = (item) => item.kind;
@@ -50,6 +62,7 @@ export function VirtualList({ items, components, header, footer, listRef, showin
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderItem}
+        CellRendererComponent={Cell}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         drawDistance={scrolled === showing ? DRAW_AHEAD.scrolling : DRAW_AHEAD.still}

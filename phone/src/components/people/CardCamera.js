@@ -11,6 +11,20 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 
+const TRIES = 100;
+const BETWEEN_TRIES_MS = 100;
+
+/** A browser calls its camera ready before the first frame has come. */
+async function photoFrom(camera, triesLeft = TRIES) {
+  try {
+    return await camera.takePictureAsync({ shutterSound: false });
+  } catch (error) {
+    if (error.code !== 'ERR_CAMERA_NOT_READY' || triesLeft === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, BETWEEN_TRIES_MS));
+    return photoFrom(camera, triesLeft - 1);
+  }
+}
+
 /** `onCard` gets the picture as `base64` and the `fields` that were read, which may all be empty. */
 export default function CardCamera({ onCard, onManual }) {
   const [permission, askAgain] = useCameraPermissions({ request: true });
@@ -20,7 +34,7 @@ export default function CardCamera({ onCard, onManual }) {
 
   async function scan() {
     setState('reading');
-    const photo = await camera.current.takePictureAsync({ shutterSound: false });
+    const photo = await photoFrom(camera.current);
     const { uri, base64 } = await compressed(photo.uri, { crop: cropOf(preview, photo) });
     // A card that cannot be read is still worth keeping.
     onCard({ base64, fields: cardFieldsOf(await recognizeLines(uri).catch(() => [])) });

@@ -1,6 +1,6 @@
 import { updateWrite } from '@startup-workspace/domain';
 import { useForm } from 'react-hook-form';
-import { changePassword } from '@/api/authApi';
+import { changePassword } from '@/api/signInApi';
 import { useActive, useProfile } from '@/sync/hooks';
 import { FormError, PasswordField, submitWith, TextField } from '../ui/form';
 import { Button } from '../ui/Button';
