@@ -5,7 +5,8 @@ import { ensureChromium, ensurePostgres } from './programs.js';
 import { EXPO_ENV, inRoot, step, succeeds, tool } from './shell.js';
 import { filesUnder } from './stamps.js';
 
-const RESULTS = inRoot('.cache/results');
+// One folder per run, so that two runs side by side don't remove each other's reports.
+const RESULTS = inRoot(`.cache/results/${process.pid}`);
 const total = { passed: 0, failed: 0 };
 
 /** Runs a command. `count` reads its tests' results; a command without any counts as one test. */
@@ -94,6 +95,7 @@ await ensureChromium();
 await ensureWebBuilt();
 mkdirSync(RESULTS, { recursive: true });
 await (process.argv.includes('--long') ? nodeTests('Long tests', ['e2e/long']) : usualTests());
+rmSync(RESULTS, { recursive: true });
 
 console.log(`\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed > 0 ? 1 : 0;
